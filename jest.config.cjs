@@ -1,0 +1,41 @@
+const transform = {'\\.[cm]?[jt]sx?$': 'babel-jest'};
+const transformOnly = packages => [
+  `node_modules/(?!(${packages.join('|')})[^/]*/)`,
+];
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/buildLessons.cjs',
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'rules',
+      testMatch: ['<rootDir>/test/**/*.test.js'],
+      transform,
+      transformIgnorePatterns: transformOnly([
+        'htmlparser2',
+        'dom',
+        'entities',
+        'p-limit',
+        'yocto-queue',
+      ]),
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/**/*.test.jsx'],
+      resolver: '<rootDir>/test/support/resolver.cjs',
+      transform,
+      transformIgnorePatterns: transformOnly([
+        '@?react-native',
+        '@react-navigation',
+        '@gorhom',
+        '@reduxjs',
+        '@sayem314',
+        'immer',
+        'react-redux',
+        'i18n-js',
+        'make-plural',
+      ]),
+    },
+  ],
+};
