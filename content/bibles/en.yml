@@ -1,0 +1,2 @@
+name: King James Version
+credit: The King James Version is in the public domain.
