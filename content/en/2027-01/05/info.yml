@@ -1,0 +1,3 @@
+title: "Bread in the Wilderness"
+start_date: "23/01/2027"
+end_date: "29/01/2027"
