@@ -1,0 +1,3 @@
+title: "The King in His Temple"
+start_date: "20/02/2027"
+end_date: "26/02/2027"
