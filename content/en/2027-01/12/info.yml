@@ -1,0 +1,3 @@
+title: "The King on a Cross"
+start_date: "13/03/2027"
+end_date: "19/03/2027"
