@@ -1,0 +1,3 @@
+title: "Corazón limpio, oído abierto"
+start_date: "30/01/2027"
+end_date: "05/02/2027"
