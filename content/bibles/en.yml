@@ -1,2 +1,2 @@
 name: King James Version
-credit: The King James Version is in the public domain.
+credit: Public-domain text from eBible.org and the CrossWire Bible Society.

@@ -1,2 +1,2 @@
 name: Reina-Valera 1909
-credit: La Reina-Valera 1909 es de dominio público.
+credit: Texto de dominio público, tomado de eBible.org.

@@ -1,4 +1,4 @@
-const PRONOUN = /^(me|te|nos|os|l[aeo]s?)( |$)/;
+const PRONOUN = /^(me|te|nos|os|l[aeo]s?)$/;
 
 // Every word, other than a verb, that the source runs into an added pronoun.
 const NOT_VERBS = new Set([

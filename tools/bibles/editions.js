@@ -1,12 +1,21 @@
 import {spaceAddedWords} from './addedWords.js';
 import {withoutHeadings} from './headings.js';
 import {verseText} from './markup.js';
+import {
+  correctMisprints,
+  ENGLISH_MISPRINTS,
+  SPANISH_MISPRINTS,
+} from './misprints.js';
 import {lowerOpeningCapitals} from './openingCapitals.js';
-import {renumber} from './renumber.js';
-import {SEAMS} from './seams.js';
+import {moveVerseStarts, renumber} from './renumber.js';
+import {SEAMS, VERSE_STARTS} from './seams.js';
 
 function cleanEnglish(entries) {
-  return entries.map(({key, markup}) => ({key, text: verseText(markup)}));
+  const verses = entries.map(({key, markup}) => ({
+    key,
+    text: verseText(markup),
+  }));
+  return correctMisprints(verses, ENGLISH_MISPRINTS);
 }
 
 function cleanSpanish(entries) {
@@ -14,7 +23,9 @@ function cleanSpanish(entries) {
     key,
     text: withoutHeadings(key, verseText(markup, spaceAddedWords)),
   }));
-  return renumber(lowerOpeningCapitals(verses), SEAMS);
+  const renumbered = renumber(lowerOpeningCapitals(verses), SEAMS);
+  const aligned = moveVerseStarts(renumbered, VERSE_STARTS);
+  return correctMisprints(aligned, SPANISH_MISPRINTS);
 }
 
 /** Each Bible's source, and how its entries become {key, text} verses. */

@@ -1,6 +1,6 @@
 // A psalm proper starts at its first word in capitals. "Aleluya" is no title:
 // the King James has it in the verse too ("Praise ye the LORD").
-const PSALM_TITLE = /^(?!Aleluya).*?\p{Ll}[.:] (?=[¡¿]?(\p{Lu} )?\p{Lu}{2})/u;
+const PSALM_TITLE = /^(?!Aleluya).*?\p{Ll}[.:?] (?=[¡¿]?(\p{Lu} )?\p{Lu}{2})/u;
 const HEBREW_LETTER = /^[A-Z]{2,}\.? /;
 const CLOSING_NOTE = /(?<=Amén\.) .*(escrita|enviada) .*$/i;
 

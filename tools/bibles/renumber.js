@@ -1,3 +1,11 @@
+// Every verse opens with a capital, even in the middle of a sentence.
+const openVerse = text => text[0].toUpperCase() + text.slice(1);
+
+function joinTexts(first, second) {
+  const initial = first.endsWith(',') ? second[0].toLowerCase() : second[0];
+  return `${first} ${initial}${second.slice(1)}`;
+}
+
 function splitVerse({key, text}, openings) {
   const starts = [0];
   for (const opening of openings) {
@@ -7,7 +15,18 @@ function splitVerse({key, text}, openings) {
     }
     starts.push(start);
   }
-  return starts.map((start, i) => text.slice(start, starts[i + 1]).trim());
+  return starts.map((start, i) =>
+    openVerse(text.slice(start, starts[i + 1]).trim()),
+  );
+}
+
+function dealOut(texts, verses) {
+  if (texts.length !== verses.length) {
+    throw new Error(
+      `Renumbering gave ${texts.length} texts for ${verses.length} verses.`,
+    );
+  }
+  return verses.map(({key}, index) => ({key, text: texts[index]}));
 }
 
 /**
@@ -18,15 +37,24 @@ export function renumber(verses, {splits, joins}) {
   const texts = [];
   for (const verse of verses.filter(({text}) => text)) {
     if (joins.includes(verse.key)) {
-      texts.push(`${texts.pop()} ${verse.text}`);
+      texts.push(joinTexts(texts.pop(), verse.text));
     } else {
       texts.push(...splitVerse(verse, splits[verse.key] ?? []));
     }
   }
-  if (texts.length !== verses.length) {
-    throw new Error(
-      `Renumbering gave ${texts.length} texts for ${verses.length} verses.`,
-    );
+  return dealOut(texts, verses);
+}
+
+/** Moves the line between each listed verse and the one before it. */
+export function moveVerseStarts(verses, openings) {
+  const texts = [];
+  for (const {key, text} of verses) {
+    if (key in openings) {
+      const pair = {key, text: joinTexts(texts.pop(), text)};
+      texts.push(...splitVerse(pair, [openings[key]]));
+    } else {
+      texts.push(text);
+    }
   }
-  return verses.map(({key}, index) => ({key, text: texts[index]}));
+  return dealOut(texts, verses);
 }

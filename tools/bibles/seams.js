@@ -1,5 +1,5 @@
 /**
- * Where the Reina-Valera 1909 divides verses unlike the King James. Keys are
+ * Where the Reina-Valera 1909 numbers verses unlike the King James. Keys are
  * the Spanish source's own numbers.
  */
 export const SEAMS = {
@@ -9,7 +9,6 @@ export const SEAMS = {
     'NUM 30:16': ['Estas son las ordenanzas'],
     'JDG 14:20': ['Y la mujer de Samsón'],
     '1SA 24:22': ['Entonces David juró'],
-    '2SA 2:31': ['Tomaron luego á Asael'],
     '2SA 20:25': ['é Ira Jaireo'],
     '1KI 22:53': ['Porque sirvió á Baal'],
     '1CH 1:30': ['Jetur, Naphis'],
@@ -32,5 +31,44 @@ export const SEAMS = {
     '2CO 13:12': ['Todos los santos'],
   },
   // A verse that is the end of the one before it.
-  joins: ['JDG 14:19', '2SA 2:32', '1KI 22:44', '1CH 1:32', '1CH 21:16'],
+  joins: ['JDG 14:19', '1KI 22:44', '1CH 1:32', '1CH 21:16'],
+};
+
+/**
+ * Verses with the right number whose start is a clause away from the King
+ * James's, and the words that they should open with.
+ */
+export const VERSE_STARTS = {
+  'EXO 1:9': 'el cual dijo á su pueblo',
+  'JDG 6:30': 'Entonces los hombres de la ciudad',
+  'JDG 11:40': 'que de año en año',
+  'JDG 19:4': 'y detúvole su suegro',
+  '1SA 10:26': 'Y Saúl también',
+  '1SA 15:25': 'Perdona pues ahora',
+  '1SA 17:56': 'Y el rey dijo',
+  '1SA 19:2': 'mas Jonathán hijo de Saúl',
+  '1SA 28:13': 'Y el rey le dijo',
+  '2SA 2:32': 'Tomaron luego á Asael',
+  '1KI 16:30': 'Y Achâb hijo de Omri hizo',
+  '1KI 18:34': 'Y dijo: Hacedlo otra vez',
+  '1KI 20:3': 'Tu plata y tu oro',
+  '2KI 4:31': 'Y Giezi había ido',
+  '1CH 2:35': 'al cual dió Sesán',
+  '1CH 6:58': 'y á Hilem',
+  '1CH 21:5': 'y dió la cuenta',
+  '2CH 30:19': 'que ha apercibido',
+  'PSA 137:4': '¿Cómo cantaremos',
+  'MAT 28:9': 'Y mientras iban',
+  'MAR 6:28': 'y trajo su cabeza',
+  'LUK 1:74': 'que nos había de dar',
+  'LUK 3:26': 'que fué de Maat',
+  'LUK 3:28': 'que fué de Melchî',
+  'LUK 3:30': 'que fué de Simeón',
+  'LUK 3:32': 'que fué de Jessé',
+  'LUK 3:34': 'que fué de Jacob',
+  'LUK 3:36': 'que fué de Cainán',
+  'LUK 3:38': 'que fué de Enós',
+  'LUK 7:19': 'y llamó Juan',
+  'ACT 10:47': '¿Puede alguno impedir',
+  'ACT 11:26': 'y hallado',
 };
