@@ -1,0 +1,3 @@
+title: "La mesa y el huerto"
+start_date: "06/03/2027"
+end_date: "12/03/2027"

@@ -1,0 +1,3 @@
+title: "El Rey en una cruz"
+start_date: "13/03/2027"
+end_date: "19/03/2027"
