@@ -1,0 +1,3 @@
+title: "¿Quién es este?"
+start_date: "16/01/2027"
+end_date: "22/01/2027"
