@@ -1,216 +1,140 @@
-import {createBookNames} from './bookNames.js';
-import {createListReader} from './numberLists.js';
-import {createProse} from './prose.js';
-import {matcherAt, matcherBefore} from './surroundings.js';
-import {hasOneChapter} from './versification.js';
+import {createNamedReader} from './namedCitations.js';
+import {createListReader, isRange, startsWithVerse} from './numberLists.js';
+import {REASONS} from './reasons.js';
+import {matcherAt, matcherBefore, skip} from './surroundings.js';
+import {createWordedReader} from './wordedCitations.js';
 
-// The longest wording before a citation's first number fits in this many characters.
-const LEAD = 60;
+const NUMBER_START = /(?<!\d[:.]?)\d/g;
 
-const hasVerse = items => items[0].from.length > 1;
-const loneNumber = ([item, ...rest]) =>
-  item?.from.length === 1 && item.to === item.from && rest.length === 0
-    ? item.from[0]
-    : undefined;
+/** Makes one range of "Gen. 1:1–Gen. 2:3". */
+function joinRange(text, first, second) {
+  if (
+    !first?.book ||
+    first.book !== second.book ||
+    first.problem ||
+    second.problem
+  ) {
+    return undefined;
+  }
+  const from = first.items.at(-1);
+  const [to, ...rest] = second.items;
+  const isOneRange =
+    /^[-–—]$/.test(text.slice(first.end, second.start)) &&
+    !isRange(from) &&
+    !isRange(to) &&
+    startsWithVerse(first.items) === startsWithVerse(second.items);
+  const items = [
+    ...first.items.slice(0, -1),
+    {...from, to: to.from, end: to.end},
+    ...rest,
+  ];
+  return isOneRange ? {...first, end: second.end, items} : undefined;
+}
 
 /**
  * Finds what is worded as a citation: `{start, end, items, book, chapter}`, where
  * `chapter` is given if the items are its verses. `lacks` names what has to come
  * from the text around it ('book' or 'chapter'), and `problem` why it cannot be linked.
  */
-export function createCitationFinder(words) {
-  const books = createBookNames(words);
-  const prose = createProse(words);
+export function createCitationFinder({words, books, prose}) {
   const readList = createListReader(words, books, prose);
+  const named = createNamedReader({words, books, prose});
+  const worded = createWordedReader({words, books, prose, readList});
 
-  const bookAtEnd = new RegExp(`(${books.candidate})(\\.?)(,?)\\s*$`, 'u');
-  const bookAt = matcherAt(books.candidate, '');
-  const citedBookNumberAt = matcherAt(
-    `${books.bookNumber}\\p{L}+\\.?\\s?\\d`,
-    '',
-  );
   const chapterWordBefore = matcherBefore(`(${words.chapter}\\.?\\s*)`);
   const verseWordBefore = matcherBefore(`(${words.verse}\\.?\\s*)`);
-  const otherThanVerseAt = matcherAt(words.alsoOtherThanVerse);
-  const verseWordAt = matcherAt(`,?\\s${words.verse}\\.?\\s*(?=\\d)`);
-  const chapterWordAt = matcherAt(`,?\\s?${words.chapter}\\.?\\s*(?=\\d)`);
-  const ofAt = matcherAt(`\\s${words.of}\\s(?:${words.bookOf}\\s)?`);
-  const thisChapterAt = matcherAt(`${words.thisChapter}(?!\\s\\d)`);
-  const gapAt = matcherAt('\\.?\\s(?=\\d)');
+  const followsOtherWork = matcherBefore(
+    `\\p{Lu}{2}\\s+|${words.page}\\.\\s|\\d{4}\\),\\s`,
+    '',
+  );
+  const connectionAt = matcherAt(
+    `(?:[\\s,;()]|${words.connecting}\\.?|\\p{Lu}\\p{L}?[\\p{Lu}\\d]+|\\p{Lu}\\.)+`,
+    '',
+  );
+  const strayRangeAt = matcherAt(
+    '(?:[-–]\\d+(?::\\d+)?)+(?![\\d\\s]*\\p{Lu})',
+    '',
+  );
 
-  const skip = (matcher, text, offset) => {
-    const match = matcher(text, offset);
-    return match ? offset + match[0].length : undefined;
-  };
-
-  function bookBefore(text, offset, floor) {
-    const from = Math.max(floor, offset - LEAD);
-    const match = bookAtEnd.exec(text.slice(from, offset));
-    const named = match && books.identify(match[1]);
-    return (
-      named && {
-        ...named,
-        start: from + match.index,
-        hasDot: Boolean(match[2]),
-        hasComma: Boolean(match[3]),
-      }
-    );
-  }
-
-  /** " of Mark", " del libro de Daniel" */
-  function bookAfter(text, offset) {
-    const start = skip(ofAt, text, offset);
-    const label = start && bookAt(text, start)?.[0];
-    const named = label && books.identify(label);
-    const isName =
-      named?.book &&
-      !named.needsVerse &&
-      (/\p{Lu}/u.test(label) || named.book === 'Ps');
-    return isName ? {book: named.book, end: start + label.length} : undefined;
-  }
-
-  /** "8:1, 14" or "8, verses 1 and 14" */
-  function withVerses(text, items) {
-    const chapter = loneNumber(items);
-    const offset = chapter && skip(verseWordAt, text, items[0].end);
-    const verses = offset ? readList(text, offset) : [];
-    return verses.length > 0
-      ? {items: verses, chapter, end: verses.at(-1).end}
-      : {items, end: items.at(-1).end};
-  }
-
-  /** "Rom. 8:1", "Daniel 2 and 7" */
-  function afterBook(text, named, items) {
-    const {book, name, start, isFullName} = named;
-    const citation = {book, start, ...withVerses(text, items)};
-    const isLowerCase = !/\p{Lu}/u.test(name) && !(book === 'Ps' && isFullName);
-    if (hasVerse(items) || citation.chapter) {
-      if (
-        (isLowerCase && (!isFullName || prose.isOrdinaryWord(name))) ||
-        prose.endsAsTime(text, citation.end)
-      ) {
-        return undefined;
-      }
-      return book
-        ? citation
-        : {...citation, problem: 'the number of the book is missing'};
-    }
-    if (
-      !book ||
-      isLowerCase ||
-      named.needsVerse ||
-      (isFullName && named.hasDot)
-    ) {
-      return undefined;
-    }
-    const verdict = prose.judgeChapter(text, {name, ...citation});
-    if (verdict === 'unclear') {
-      return {
-        ...citation,
-        problem: 'the number may be a count and not a chapter',
-      };
-    }
-    return verdict === 'chapter' ? citation : undefined;
-  }
-
-  /** "Mark, chapter 3", "chapters 14–16 of Mark", "chapter 3, verse 5" */
-  function afterChapterWord(text, start, items, floor) {
-    const citation = {start, ...withVerses(text, items)};
-    const after = bookAfter(text, citation.end);
-    if (after) {
-      return {...citation, ...after};
-    }
-    const before = bookBefore(text, start, floor);
-    if (
-      before?.book &&
-      /\p{Lu}/u.test(before.name) &&
-      !before.needsVerse &&
-      !(before.isFullName && before.hasDot)
-    ) {
-      const named = {...citation, book: before.book, start: before.start};
-      return prose.judgeChapter(text, {...named, name: before.name}) ===
-        'chapter'
-        ? named
-        : undefined;
-    }
-    return hasVerse(items) || citation.chapter
-      ? {...citation, lacks: 'book'}
-      : undefined;
-  }
-
-  /** " of Romans 8", " of chapter 8 of Romans", " of chapter 8", " of Jude" */
-  function placeAfter(text, offset) {
-    const named = bookAfter(text, offset);
-    const lead = named?.end ?? skip(ofAt, text, offset);
-    const numberAt =
-      lead &&
-      (skip(chapterWordAt, text, lead) ?? (named && skip(gapAt, text, lead)));
-    const [item] = numberAt ? readList(text, numberAt) : [];
-    const chapter = loneNumber([item]);
-    if (!chapter) {
-      return hasOneChapter(named?.book) ? {...named, chapter: 1} : undefined;
-    }
-    const place = named
-      ? {book: named.book}
-      : (bookAfter(text, item.end) ?? {lacks: 'book'});
-    return {chapter, end: item.end, ...place};
-  }
-
-  /** "verse 38", "verses 3 and 4 of Romans 8" */
-  function afterVerseWord(text, start, items) {
-    const {end} = items.at(-1);
-    const place = placeAfter(text, end);
-    if (place) {
-      return {start, items, ...place};
-    }
-    if (otherThanVerseAt(text, start) && prose.pageFollows(text, end)) {
-      return undefined;
-    }
-    const owner = skip(ofAt, text, end);
-    if (owner && !thisChapterAt(text, owner)) {
-      return {start, end, problem: 'its chapter is not certain'};
-    }
-    return {start, end, items, lacks: hasVerse(items) ? 'book' : 'chapter'};
-  }
-
-  /** "(3:16)" */
-  function alone(text, items) {
+  /** "(3:16)", or the "16:13" of "John 14:17, NASB; see also 16:13" */
+  function readBookless(text, items, previous) {
     const span = {start: items[0].start, end: items.at(-1).end};
-    if (!hasVerse(items) || prose.isTime(text, span)) {
+    if (
+      !startsWithVerse(items) ||
+      !text.slice(span.start, span.end).includes(':') ||
+      followsOtherWork(text, span.start)
+    ) {
+      return undefined;
+    }
+    const isConnected =
+      previous?.book &&
+      !previous.problem &&
+      skip(connectionAt, text, previous.end) === span.start;
+    if (
+      isConnected &&
+      text[span.start - 1] !== '(' &&
+      !prose.endsAsTime(text, span.end)
+    ) {
+      return {...span, items, book: previous.book};
+    }
+    if (prose.isTime(text, span)) {
       return undefined;
     }
     return prose.isCited(text, span.start)
       ? {...span, items, lacks: 'book'}
-      : {...span, problem: 'its book is not certain'};
+      : {...span, problem: REASONS.book};
   }
 
-  function citationAt(text, offset, floor) {
-    const items = citedBookNumberAt(text, offset) ? [] : readList(text, offset);
+  function readCitation(text, offset, previous) {
+    const floor = previous?.end ?? 0;
+    const items = readList(text, offset);
     if (items.length === 0) {
-      return undefined;
+      const book = named.bookBefore(text, offset, floor);
+      return (
+        worded.readOrdinal(text, offset) ??
+        (book && named.readGarbled(text, book, offset))
+      );
     }
     const verseWord = verseWordBefore(text, offset)?.[1];
     if (verseWord) {
-      return afterVerseWord(text, offset - verseWord.length, items);
+      return worded.readVerses(text, offset - verseWord.length, items);
     }
     const chapterWord = chapterWordBefore(text, offset)?.[1];
     if (chapterWord) {
-      return afterChapterWord(text, offset - chapterWord.length, items, floor);
+      return worded.readChapters(
+        text,
+        offset - chapterWord.length,
+        items,
+        floor,
+      );
     }
-    const named = bookBefore(text, offset, floor);
-    return named && !named.hasComma
-      ? afterBook(text, named, items)
-      : alone(text, items);
+    const book = named.bookBefore(text, offset, floor);
+    return book
+      ? named.read(text, book, worded.withVerses(text, items))
+      : readBookless(text, items, previous);
   }
 
   return function findCitations(text) {
     const citations = [];
-    let floor = 0;
-    for (const {index} of text.matchAll(/\d+/g)) {
-      const citation = index >= floor && citationAt(text, index, floor);
-      if (citation) {
+    for (const {index} of text.matchAll(NUMBER_START)) {
+      const previous = citations.at(-1);
+      const citation =
+        index >= (previous?.end ?? 0) && readCitation(text, index, previous);
+      if (!citation) {
+        continue;
+      }
+      const strayEnd = skip(strayRangeAt, text, citation.end);
+      const range = joinRange(text, previous, citation);
+      if (strayEnd) {
+        citations.push({
+          start: citation.start,
+          end: strayEnd,
+          problem: REASONS.unreadable,
+        });
+      } else if (range) {
+        citations.splice(-1, 1, range);
+      } else {
         citations.push(citation);
-        floor = citation.end;
       }
     }
     return citations;

@@ -1,28 +1,27 @@
+import {createBookNames} from './bookNames.js';
 import {createCitationFinder} from './citations.js';
 import {createContextReader} from './context.js';
-import {mergeAdjacent, resolveItems, toOsis} from './passages.js';
+import {resolveItems} from './items.js';
+import {mergeAdjacent, toOsis} from './passages.js';
+import {createProse} from './prose.js';
+import {REASONS} from './reasons.js';
 import {vocabularyOf} from './vocabulary.js';
 
 /** Splits a citation into stretches that exist and that don't, so one typo costs one passage. */
 function stretchesOf(citation) {
   const stretches = [];
-  for (const {start, end, passage} of resolveItems(citation)) {
+  for (const {start, end, passage, reason} of resolveItems(citation)) {
     const last = stretches.at(-1);
-    if (passage && last?.passages) {
+    if (last && last.reason === reason) {
       last.passages.push(passage);
       last.end = end;
     } else {
-      stretches.push({start, end, passages: passage && [passage]});
+      stretches.push({start, end, reason, passages: [passage]});
     }
   }
   stretches[0].start = citation.start;
   stretches.at(-1).end = citation.end;
   return stretches;
-}
-
-function toLink({start, end, passages: cited}) {
-  const passages = mergeAdjacent(cited);
-  return {start, end, osis: passages.map(toOsis).join(','), passages};
 }
 
 /**
@@ -32,34 +31,51 @@ function toLink({start, end, passages: cited}) {
  */
 export function createLinker(language) {
   const words = vocabularyOf(language);
-  const findCitations = createCitationFinder(words);
-  const placeOf = createContextReader(words);
+  const readers = {
+    words,
+    books: createBookNames(words),
+    prose: createProse(words),
+  };
+  const findCitations = createCitationFinder(readers);
+  const placeOf = createContextReader(readers);
+
+  function resolve(text, citation, found) {
+    const {start, end, problem, lacks} = citation;
+    if (problem) {
+      return [{start, end, reason: problem}];
+    }
+    if (!lacks) {
+      return stretchesOf(citation);
+    }
+    const place = placeOf(text, citation, found);
+    const stretches = place && stretchesOf({...citation, ...place});
+    // A verse that the place doesn't have shows that it is the wrong place.
+    return stretches?.every(({reason}) => !reason)
+      ? stretches
+      : [{start, end, reason: REASONS[lacks]}];
+  }
 
   return function link(text) {
-    const links = [];
-    const unlinked = [];
-    const refuse = ({start, end}, reason) =>
-      unlinked.push({start, end, reason});
-
+    const found = {links: [], unlinked: []};
     for (const citation of findCitations(text)) {
-      const place = citation.lacks
-        ? placeOf(text, citation, links, unlinked)
-        : {};
-      if (citation.problem || !place) {
-        refuse(
-          citation,
-          citation.problem ?? `its ${citation.lacks} is not certain`,
-        );
-        continue;
-      }
-      for (const stretch of stretchesOf({...citation, ...place})) {
-        if (stretch.passages) {
-          links.push(toLink(stretch));
+      for (const {start, end, reason, passages: cited} of resolve(
+        text,
+        citation,
+        found,
+      )) {
+        if (reason) {
+          found.unlinked.push({start, end, reason});
         } else {
-          refuse(stretch, 'the Bible has no such passage');
+          const passages = mergeAdjacent(cited);
+          found.links.push({
+            start,
+            end,
+            osis: passages.map(toOsis).join(','),
+            passages,
+          });
         }
       }
     }
-    return {links, unlinked};
+    return found;
   };
 }

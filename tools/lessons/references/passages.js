@@ -1,16 +1,18 @@
 import {createParser} from './parser.js';
-import {hasOneChapter, versesInChapter} from './versification.js';
 
 const parser = createParser('en');
 
-/** The parser repairs a range such as "6:11-7" by guessing, so only a literal reading counts. */
-function parsePassage(book, from, to) {
+/**
+ * The passage between two `[chapter, verse]` points of a book, if the Bible has it.
+ * The parser repairs a range such as "6:11-7" by guessing, so only a literal reading counts.
+ */
+export function findPassage(book, from, to, wholeChapters) {
   const [found] = parser
     .parse(`${book} ${from.join(':')}-${to.join(':')}`)
     .parsed_entities();
   const {start, end} = found?.entities[0] ?? {};
   const isAsWritten = (read, [chapter, verse]) =>
-    read?.c === chapter && (verse === undefined || read.v === verse);
+    read?.c === chapter && read.v === verse;
   if (!isAsWritten(start, from) || !isAsWritten(end, to)) {
     return undefined;
   }
@@ -18,34 +20,8 @@ function parsePassage(book, from, to) {
     book,
     from: {chapter: start.c, verse: start.v},
     to: {chapter: end.c, verse: end.v},
-    wholeChapters: to.length === 1,
+    wholeChapters,
   };
-}
-
-/** Gives each item of a citation its `passage`, or none if the Bible has no such passage. */
-export function resolveItems({book, chapter, items}) {
-  const onlyChapter = hasOneChapter(book) ? 1 : undefined;
-  let current = chapter ?? onlyChapter;
-  const place = numbers => {
-    current = numbers.length > 1 ? numbers[0] : current;
-    return current === undefined ? numbers : [current, numbers.at(-1)];
-  };
-  return items.map(item => {
-    if (item.afterSemicolon) {
-      current = chapter ?? onlyChapter;
-    }
-    const from = place(item.from);
-    const to = place(item.to);
-    const last =
-      item.toChapterEnd && current
-        ? [current, versesInChapter(book, current)]
-        : to;
-    return {
-      start: item.start,
-      end: item.end,
-      passage: parsePassage(book, from, last),
-    };
-  });
 }
 
 function continues(previous, next) {

@@ -11,10 +11,21 @@ export function matcherAt(source, flags = 'i') {
 export const matcherBefore = (source, flags) =>
   matcherAt(`(?<=${source})`, flags);
 
-/** Where the bracket that is still open at `offset` starts, or -1. */
+/** The offset after what a matcher finds, if it finds anything. */
+export function skip(matcher, text, offset) {
+  const match = matcher(text, offset);
+  return match ? offset + match[0].length : undefined;
+}
+
+/** Where the innermost bracket that is still open at `offset` starts, or -1. */
 export function openBracket(text, offset) {
-  const last = marks =>
-    Math.max(...marks.map(mark => text.lastIndexOf(mark, offset - 1)));
-  const open = last(['(', '[']);
-  return open > last([')', ']']) ? open : -1;
+  const open = [];
+  for (const {0: mark, index} of text.slice(0, offset).matchAll(/[()[\]]/g)) {
+    if ('(['.includes(mark)) {
+      open.push(index);
+    } else {
+      open.pop();
+    }
+  }
+  return open.at(-1) ?? -1;
 }

@@ -17,17 +17,24 @@ function wholeWords(alternatives) {
  * expressions from. In the tables, `|` or a new line separates alternatives.
  *
  * - `spellings`: each book's names besides the one in books.js, without its number
- * - `ordinals`, `afterOrdinal`: "First", and "letter of" in "First letter of John"
- * - `chapter`, `verse`, `range`, `and`, `following`: the words among the numbers
+ * - `ordinals`, `afterOrdinal`: "First" and "letter of" in "First letter of John"
+ * - `firstly`: an ordinal that is also an adverb, as in "read first John 3:16"
+ * - `ordinalEnding`: the "th" of "the 13th chapter"
+ * - `chapter`, `verse`, `range`, `and`, `or`, `following`: the words among the numbers
  * - `alsoOtherThanVerse`: verse words that also mean "volume" or "versus"
- * - `of`, `bookOf`, `thisChapter`: "of", "the book of", "the same chapter"
+ * - `of`, `within`, `bookOf`: what leads from a chapter or verse to its book
+ * - `preposition`: what shows a name to be an ordinary word: "Numbers 4 on the list"
+ * - `article`: what shows a name to be a people: "the Romans"
+ * - `thisChapter`, `sameChapter`: what ties a bare verse to the last citation
  * - `otherText`: whatever else a bare verse could belong to
- * - `citing`, `aside`: what introduces a citation, and one made in passing
+ * - `citing`: what introduces a citation
+ * - `aside`, `quoting`: what introduces one that is not the passage under study
+ * - `connecting`: what may stand between two citations of one book
  * - `page`, `beforeTime`, `afterTime`: what marks a page or a clock time
- * - `people`, `ordinaryWords`: book names that have another meaning
+ * - `people`, `ordinaryWords`, `otherTitles`: book names that have another meaning
  * - `onlyInCitations`: those whose other meaning is by far the likelier
- * - `giving`, `measures`: what surrounds a quantity, as in "paid Mark 3 dollars"
- * - `notPlural`: words that end in s and are not something counted
+ * - `beforePerson`, `measures`: the "paid" and "dollars" of "paid Mark 3 dollars"
+ * - `otherPlurals`, `notPlural`: exceptions to "a word in -s is a thing counted"
  */
 export function vocabularyOf(language) {
   if (!Object.hasOwn(TABLES, language)) {

@@ -36,6 +36,7 @@ export const en = {
     Mark: 'Mk|Mrk',
     Luke: 'Lk',
     John: 'Jn',
+    Acts: 'Acts of the Apostles',
     Rom: 'Rom|Rm',
     Cor: 'Cor|Co',
     Gal: 'Gal',
@@ -51,25 +52,39 @@ export const en = {
     Pet: 'Pet|Pe|Pt',
     Rev: 'Rev|Revelations',
   },
-  ordinals: ['1st|First', '2nd|Second', '3rd|Third'],
+  ordinals: [
+    '1st|[Ff]irst|FIRST',
+    '2nd|[Ss]econd|SECOND',
+    '3rd|[Tt]hird|THIRD',
+  ],
   afterOrdinal: '(?:[Bb]ook|[Ll]etter|[Ee]pistle) (?:of|to the|to)',
+  firstly: 'first',
+  ordinalEnding: 'st|nd|rd|th',
   chapter: 'chapters?|chaps?|chs?',
   verse: 'verses?|vers?|vv|vss?|v',
   alsoOtherThanVerse: 'vs?',
   range: 'through to|through|thru|to',
-  and: 'and|or|&',
+  and: 'and|&',
+  or: 'or',
   following: 'ff',
-  of: 'of|in|from',
+  of: 'of',
+  within: 'in|from',
+  preposition: 'of|in|on|from',
+  article: 'the|three',
   bookOf:
     'the (?:book|gospel|letter|epistle|prophecy) (?:of|to the|to|according to)',
   thisChapter: '(?:th(?:e|is|at) same|this|that|the) (?:chapter|psalm|passage)',
+  sameChapter: 'same (?:chapter|psalm)',
   otherText: `
     
     (?:next|previous|following|preceding|another|other|last) (?:chapter|psalm)
-    hymns?|songs?|poems?|carols?|stanzas?|chorus|sing|sings|sang|sung`,
+    hymns?|songs?|poems?|carols?|stanzas?|chorus|sing|sings|sang|sung|commentary`,
   page: 'pp?|pages?|vols?|no',
   citing: 'in|read|reread|reading|see|see also|cf|compare|study|according to',
   aside: 'see|cf|compare|also',
+  quoting:
+    'quot(?:es?|ed|ing|ation)|cit(?:es?|ed|ing)|allud(?:es|ing)|echo(?:es|ing)',
+  connecting: 'see|also|cf|compare|with|and|then|especially|margin',
   beforeTime: 'at|by|until|till|around|about|before|after|is|was',
   afterTime: "[ap][.]m|[ap]m|o['’]clock|sharp",
   people: `
@@ -78,13 +93,19 @@ export const en = {
     Luke|John|Phil|Titus|James|Jude`,
   ordinaryWords: 'Mark|Job|Acts|Numbers|Judges|Revelations',
   onlyInCitations: 'Song|Ex|Pro|Est|Mat',
-  giving: `
+  otherTitles: 'Acts of the Apostles',
+  beforePerson: `
     give|gives|gave|given|giving|hand|hands|handed|pay|pays|paid|owe|owes|owed
-    lend|lent|send|sends|sent|buy|bought|offer|offered|sold`,
+    lend|lent|send|sends|sent|buy|bought|offer|offered|sold|pope`,
   measures: `
-    times|years?|months?|weeks?|days?|hours?|minutes?|seconds|miles?|feet
-    percent|dollars|others?|more|people|men|women|children|sheep|fish`,
+    times|years|months|weeks|days|hours|minutes|seconds|miles|feet|percent
+    dollars|hundred|thousand|million|year-old|of (?:us|them|you)
+    (?:year|month|week|day|hour|minute) (?:ago|later|earlier)
+    January|February|March|April|June|July|August|September|October
+    November|December`,
+  otherPlurals: 'people|men|women|children|sheep|fish|other|more(?! \\p{L}+ly)',
   notPlural: `
+    is|\\p{L}+ (?:the|an?|several|us|how|why|what|out|up|\\p{Lu}\\p{Ll}+)
     \\p{L}+(?:ss|us|is|izes|ises|ifies|ates)|as|has|was|does|its|his|always
     perhaps|sometimes|towards|besides|afterwards|says|tells|shows|reads|speaks
     describes|records|reveals|teaches|gives|presents|contains|offers|provides

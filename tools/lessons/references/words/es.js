@@ -62,23 +62,32 @@ export const es = {
     '3ra|3ro|3era|3er|[Tt]ercer[ao]?',
   ],
   afterOrdinal: '(?:(?:[Ll]ibro|[Cc]arta|[Ee]pístola) )?(?:de los|de|a los|a)',
-  chapter: 'cap[ií]tulos?|caps?',
-  verse: 'vers[ií]culos?|versos?|vers|vv|vs|v',
+  firstly: 'primero',
+  ordinalEnding: '[.]?[º°]|er|[rdtmvn]o',
+  chapter: 'cap[ií]tulos del|cap[ií]tulos?|caps?',
+  verse: 'vers[ií]culos del|vers[ií]culos?|versos?|vers|vv|vs|v',
   alsoOtherThanVerse: 'vs?',
   range: 'hasta el|hasta|al|a',
-  and: 'y|o',
+  and: 'y',
+  or: 'o',
   following: 'y siguientes|y ss|ss',
-  of: 'del|de|en el|en',
+  of: 'del|de',
+  within: 'en el|en',
+  preposition: 'del|de|en',
+  article: 'los',
   bookOf:
     '(?:(?:el|la) )?(?:(?:libro|evangelio|carta|epístola) (?:de los|del|de|a los|a|según))(?: san)?|san',
   thisChapter: '(?:(?:este|ese|dicho) )?(?:mismo )?(?:capítulo|salmo|pasaje)',
+  sameChapter: 'mismo (?:capítulo|salmo)',
   otherText: `
     (?:siguiente|próximo|otro|último) (?:capítulo|salmo)
     (?:capítulo|salmo) (?:siguiente|anterior)|himnos?|canci[oó]n|poemas?
-    estrofas?|coro|cantamos`,
+    estrofas?|coro|cantamos|enciclopedia`,
   page: 'pp?|págs?|páginas?|t|tomo',
   citing: 'en|lee|lea|leer|relee|ver|véase|también|cf|compara|estudia|según',
   aside: 'ver|véase|cf|compara|comparar|también',
+  quoting: 'cit(?:a|ó|ar|ando)|alud(?:e|iendo)|eco',
+  connecting: 'ver|véase|también|además|cf|comparar?|con|y|luego|especialmente',
   beforeTime: 'las?',
   afterTime:
     '[ap][.] ?m|[ap]m|hs?|hrs?|horas?|en punto|de la (?:mañana|tarde|noche)',
@@ -88,15 +97,20 @@ export const es = {
     Santiago|Judas`,
   ordinaryWords: 'Números|Jueces|Hechos|Marcos|Mar|Sal|Mal|Col|Dan|Cantar',
   onlyInCitations: 'Os|Ex|Hab',
-  giving:
-    '(?:di|dio|dieron|dimos|debo|debe|(?:pag|entreg)(?:ué|ó)|(?:prest|regal)[éó]) a',
+  otherTitles: 'Hechos de los Apóstoles',
+  beforePerson: `
+    (?:di|dio|dieron|dimos|debo|debe|(?:pag|entreg)(?:ué|ó)|(?:prest|regal)[éó]) a
+    (?:calle|avenida|papa)(?: san)?`,
   measures: `
     veces|vez|años?|mes|meses|semanas?|días?|horas?|minutos?|kilómetros?|km
-    pesos|personas`,
+    pesos|mil|millones|por ciento|de (?:nosotros|ellos|ustedes|cada)
+    de (?:enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre)
+    de (?:octubre|noviembre|diciembre)`,
+  otherPlurals: 'ramos|primos|gramos',
   notPlural: `
     \\p{L}+mos|es|nos|los|las|les|sus|tus|mis|pues|más|menos|tras|antes
     después|además|entonces|mientras|quizás|apenas|jamás|estos|estas|esos|esas
     unos|unas|algunos|algunas|varios|varias|muchos|muchas|todos|todas|cuáles
     quiénes|quienes|ellos|nosotros|dos|tres|seis|\\p{L}+rás|lees|encuentras
-    ves|puedes`,
+    ves|puedes|juntos|juntas`,
 };

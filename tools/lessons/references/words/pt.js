@@ -64,24 +64,34 @@ export const pt = {
     '[Tt]erceira',
   ],
   afterOrdinal: '(?:(?:[Ll]ivro|[Cc]arta|[Ee]pístola) )?(?:de|dos|das|aos|a)',
-  chapter: 'cap[ií]tulos?|caps?',
-  verse: 'vers[ií]culos?|versos?|vers|vv|vs|v',
+  firstly: 'primeiro',
+  ordinalEnding: '[.]?[º°]|o',
+  chapter: 'cap[ií]tulos de|cap[ií]tulos?|caps?',
+  verse: 'vers(?:[ií]culos|os) de|vers[ií]culos?|versos?|vers|vv|vs|v',
   alsoOtherThanVerse: 'vs?',
   range: 'até o|até|ao|a|à',
-  and: 'e|ou',
+  and: 'e',
+  or: 'ou',
   following: 'e seguintes|e ss|ss',
-  of: 'de|dos?|da|em|no|na',
+  of: 'de|dos?|da',
+  within: 'em|no|na',
+  preposition: 'de|do|da|em|no|na',
+  article: 'os|aos|dos',
   bookOf:
     '(?:livro|evangelho|carta|epístola) (?:de|dos?|aos|a|segundo)(?: são)?|são',
   thisChapter: '(?:mesm[oa] )?(?:capítulo|salmo|passagem|trecho)',
+  sameChapter: 'mesmo (?:capítulo|salmo)',
   otherText: `
     (?:próximo|outro|último) (?:capítulo|salmo)
     (?:capítulo|salmo) (?:seguinte|anterior)|hinos?|canção|poemas?|estrofes?
-    coro|cantamos`,
+    coro|cantamos
+    comentário|enciclopédia|dicionário`,
   page: 'pp?|págs?|páginas?|t|tomo|n|nº|cap',
   citing:
     'em|leia|ler|releia|ver|veja|também|cf|compare|estude|segundo|conforme',
   aside: 'ver|veja|cf|compare|comparar|também',
+  quoting: 'cit(?:a|ou|ar|ando|ação)|alud(?:e|indo)|ecoa',
+  connecting: 'ver|veja|também|cf|compar(?:e|ar)|com|e|depois|especialmente',
   beforeTime: 'às?|as|das|pelas|são',
   afterTime: 'hs?|hrs?|horas?|em ponto|da (?:manhã|tarde|noite)',
   people: `
@@ -90,14 +100,20 @@ export const pt = {
     Tiago|Judas|Jr`,
   ordinaryWords: 'Números|Juízes|Atos|Marcos|Mar|Sal|Mal|Cânticos',
   onlyInCitations: 'Os|Na|Ex|Num|Ed|Fl',
-  giving:
-    '(?:dei|deu|deram|demos|devo|deve|(?:pag|entreg)(?:uei|ou)|emprest(?:ei|ou)) (?:a|ao|para|para o)',
+  otherTitles: 'Atos dos Apóstolos',
+  beforePerson: `
+    (?:dei|deu|deram|demos|devo|deve) (?:a|ao|para|para o)
+    (?:(?:pag|entreg)(?:uei|ou)|emprest(?:ei|ou)) (?:a|ao|para|para o)
+    (?:rua|avenida|papa|dom)(?: são)?`,
   measures: `
     vezes|vez|anos?|mês|meses|semanas?|dias?|horas?|minutos?|quilômetros?|km
-    reais|pessoas`,
+    reais|mil|milhões|por cento|de (?:nós|vocês|cada)|deles
+    de (?:janeiro|fevereiro|março|abril|maio|junho|julho|agosto|setembro)
+    de (?:outubro|novembro|dezembro)`,
+  otherPlurals: 'ramos|primos',
   notPlural: `
     \\p{L}+mos|os|as|nos|nas|dos|das|aos|às|lhes|seus|suas|pois|mas|mais|menos
     após|antes|depois|através|apenas|jamais|estes|estas|esses|essas|uns|umas
     alguns|algumas|vários|várias|muitos|muitas|todos|todas|quais|eles|nós|dois
-    duas|três|seis|pelos|pelas|aliás`,
+    duas|três|seis|pelos|pelas|aliás|juntos|juntas`,
 };
