@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import subsetFont from 'subset-font';
+import {inOwnFamily} from './trueType.js';
 import {findUsedIcons, ICON_PACKAGE, readGlyphMap} from './usedIcons.js';
 
 // Keyed by PostScript name: iOS finds a font by that, and Android by its file name.
@@ -38,10 +39,12 @@ const OPTIONS = {
 export function cutFonts(root) {
   const cut = async (name, source, characters) => ({
     name,
-    bytes: await subsetFont(
-      readFileSync(path.join(root, source)),
-      characters,
-      OPTIONS,
+    bytes: inOwnFamily(
+      await subsetFont(
+        readFileSync(path.join(root, source)),
+        characters,
+        OPTIONS,
+      ),
     ),
   });
   const glyphMap = readGlyphMap(root);

@@ -10,7 +10,8 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {cutFonts} from '../../../tools/artwork/cutFonts.js';
 import {findUsedIcons, readGlyphMap} from '../../../tools/artwork/usedIcons.js';
-import {coverage, postScriptName} from './readFont.js';
+import {FAMILY_NAME, POSTSCRIPT_NAME} from '../../../tools/artwork/trueType.js';
+import {coverage, readName} from './readFont.js';
 
 const ICONS = 'MaterialDesignIcons';
 const glyphMap = readGlyphMap('.');
@@ -23,8 +24,9 @@ test('the icon font has every icon in use (if not, run `npm run fonts`)', () => 
   expect(used.filter(name => !draws(glyphMap[name]))).toEqual([]);
 });
 
-test.each(fonts)('%s is the PostScript name of its file', name => {
-  expect(postScriptName(committed(name))).toBe(name);
+test.each(fonts)('%s is the family and PostScript name of its file', name => {
+  expect(readName(committed(name), FAMILY_NAME)).toBe(name);
+  expect(readName(committed(name), POSTSCRIPT_NAME)).toBe(name);
 });
 
 test.each(fonts.filter(name => name !== ICONS))(

@@ -1,24 +1,9 @@
 import {readFileSync} from 'node:fs';
+import {nameRecord, records, table} from '../../../tools/artwork/trueType.js';
 
-const records = (bytes, {start, count, size}) =>
-  Array.from({length: count}, (_, i) => bytes.subarray(start + i * size));
-
-function table(font, tag) {
-  const entry = records(font, {
-    start: 12,
-    count: font.readUInt16BE(4),
-    size: 16,
-  }).find(record => record.toString('latin1', 0, 4) === tag);
-  return font.subarray(entry.readUInt32BE(8));
-}
-
-export function postScriptName(file) {
+export function readName(file, id) {
   const names = table(readFileSync(file), 'name');
-  const entry = records(names, {
-    start: 6,
-    count: names.readUInt16BE(2),
-    size: 12,
-  }).find(record => record.readUInt16BE(6) === 6);
+  const entry = nameRecord(names, id);
   const start = names.readUInt16BE(4) + entry.readUInt16BE(10);
   return new TextDecoder('utf-16be').decode(
     names.subarray(start, start + entry.readUInt16BE(8)),
