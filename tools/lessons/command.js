@@ -1,13 +1,15 @@
+import {mkdirSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
 import {USAGE, UsageError, readOptions} from './options.js';
 import {describeProblem} from './problems.js';
-import {replaceFile} from './replaceFile.js';
 import {scanSource} from './source/scanSource.js';
 import {fingerprintInputs, isUpToDate, writeStamped} from './stamp.js';
 import {count, summarize} from './summary.js';
 
 function writeReport(file, {links, warnings, errors}) {
   const report = {links, warnings, ...(errors.length > 0 && {errors})};
-  replaceFile(file, `${JSON.stringify(report, null, 2)}\n`);
+  mkdirSync(path.dirname(file), {recursive: true});
+  writeFileSync(file, `${JSON.stringify(report, null, 2)}\n`);
 }
 
 async function buildIfChanged(options, root, terminal) {

@@ -16,7 +16,7 @@ const PLAIN_TAG =
   /^(a|span|u|s|sup|sub|small|big|font|mark|code|col|colgroup|thead|tbody|tfoot)$/;
 // A gap to fill in. Markdown would pair two of them up as bold.
 const BLANK = /\\_|_{4,}|(?<![\p{L}.,!?])___(?!\p{L})/gu;
-const DANGLING_BACKSLASH = /\\+(?=[ \t]|$)/g;
+const DANGLING_BACKSLASH = /\\{1,2}(?=[ \t]|$)/g;
 
 const escapeBlanks = source =>
   source.includes('___')
@@ -114,7 +114,7 @@ function trimLine(line) {
  */
 export function readLines(source, firstNumber, warn) {
   const tidied = escapeBlanks(source)
-    .replace(/\\+[ \t]*\n/g, '\\\n')
+    .replace(/\\{1,2}[ \t]*\n/g, '\\\n')
     .replace(DANGLING_BACKSLASH, '');
   const writer = new LineWriter(firstNumber, warn);
   markdown

@@ -12,6 +12,13 @@ export const requiredText = refine(
 
 export const optionalText = defaulted(trimmedText, '');
 
+function describeSyntaxError({code, message}) {
+  const advice = ['TAB_AS_INDENT', 'DUPLICATE_KEY'].includes(code)
+    ? ''
+    : ' Write each field as name: "value", with both quotes.';
+  return `Broken YAML: ${message}.${advice}`;
+}
+
 function describeFailure(name, {path, value, refinement, message, type}) {
   const field = `"${[name, ...path].join('.')}"`;
   if (value === undefined) {
@@ -44,10 +51,7 @@ export function parseFields(text, schema, report) {
     }
     data = document.toJS() || {};
   } catch (error) {
-    report.error(
-      `Broken YAML: ${error.message}. Text with a colon or other marks needs quotes around it.`,
-      lineAt(error.pos),
-    );
+    report.error(describeSyntaxError(error), lineAt(error.pos));
     return {fields: {}, lineOf};
   }
 

@@ -22,7 +22,7 @@ export function readText(file, report) {
 /** Undoes what page layout leaves in text: soft hyphens, odd spaces, ligatures and split accents. */
 export const cleanText = text =>
   text
-    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
+    .replace(/[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .replace(/[\v\f\u00a0\u2000-\u200a\u2028\u2029\u202f]/g, ' ')
     .replace(/[\ufb00-\ufb06]/g, ligature => ligature.normalize('NFKC'))
     .normalize('NFC');
