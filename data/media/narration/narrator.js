@@ -1,0 +1,3 @@
+export function createNarrator() {
+  return {pause() {}};
+}
