@@ -1,0 +1,3 @@
+export function SaveWeek() {
+  return null;
+}
