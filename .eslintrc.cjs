@@ -35,7 +35,10 @@ module.exports = {
   },
   overrides: [
     {files: ['dev/**', 'e2e/**', 'tools/bench/**'], env: {browser: true}},
-    {files: ['*.cjs', ...UNSHIPPED.map(name => `${name}/**`)], env: {node: true}},
+    {
+      files: ['*.cjs', ...UNSHIPPED.map(name => `${name}/**`)],
+      env: {node: true},
+    },
     {files: ['test/**'], env: {jest: true}},
   ],
 };

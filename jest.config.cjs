@@ -4,7 +4,7 @@ const transformOnly = packages => [
 ];
 
 module.exports = {
-  globalSetup: '<rootDir>/test/support/buildLessons.cjs',
+  globalSetup: '<rootDir>/tools/ensureLessons.cjs',
   testTimeout: 60000,
   projects: [
     {

@@ -1,10 +1,10 @@
-const {execFileSync} = require('node:child_process');
 const {getDefaultConfig} = require('@react-native/metro-config');
+const {mediaHost} = require('./app.json');
+const {readMediaHost} = require('./logic/mediaHost.js');
+const ensureLessons = require('./tools/ensureLessons.cjs');
 
-// Xcode and Gradle start Metro directly, so this is the one place every phone build passes.
-execFileSync(process.execPath, ['tools/lessons/cli.js'], {
-  cwd: __dirname,
-  stdio: 'inherit',
-});
+// Xcode and Gradle start Metro directly, so this is the one place that every phone build passes.
+ensureLessons();
+readMediaHost(mediaHost);
 
 module.exports = getDefaultConfig(__dirname);

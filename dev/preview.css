@@ -1,0 +1,29 @@
+@import './fonts.css';
+@import './panel/panel.css';
+
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#app {
+  display: flex;
+}
+
+/* What follows makes the browser behave as a phone does. */
+* {
+  overflow-anchor: none;
+  scrollbar-width: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+body {
+  user-select: none;
+}
+
+textarea {
+  field-sizing: content;
+}
