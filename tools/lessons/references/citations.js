@@ -78,7 +78,12 @@ export function createCitationFinder({words, books, prose}) {
       return {...span, items, book: previous.book};
     }
     if (prose.isTime(text, span)) {
-      return undefined;
+      // Among citations, "(20:25)" could as well be one more.
+      const isBracketed =
+        text[span.start - 1] === '(' && /[);]/.test(text[span.end]);
+      return previous && isBracketed
+        ? {...span, problem: REASONS.book}
+        : undefined;
     }
     return prose.isCited(text, span.start)
       ? {...span, items, lacks: 'book'}

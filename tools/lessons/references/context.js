@@ -4,10 +4,10 @@ const SENTENCE_END = /(?<!\bcf)[.?!]["”’»)]*\s+(?=["“«¿¡]*\p{Lu})|\n/g
 const CAPITALISED_WORD =
   /(?<![\p{L}\d])(?:[123]\s?|I{1,3}\s)?\p{Lu}\p{Ll}{2}/gu;
 
-function sentenceStart(text, offset) {
-  const last = [...text.slice(0, offset + 1).matchAll(SENTENCE_END)].at(-1);
-  return last ? last.index + last[0].length : 0;
-}
+const sentenceStarts = (text, offset) =>
+  [...text.slice(0, offset + 1).matchAll(SENTENCE_END)].map(
+    match => match.index + match[0].length,
+  );
 
 /** The one book, or book and chapter, that all the links are in. */
 function sharedPlace(links, lacks) {
@@ -23,6 +23,19 @@ function sharedPlace(links, lacks) {
   )
     ? first
     : undefined;
+}
+
+/** Whether a verse of this number is in an earlier citation and not in the last. */
+function citedEarlier(links, verse) {
+  const hasVerse = link =>
+    link.passages.some(
+      ({from, to}) => from.verse <= verse && verse <= to.verse,
+    );
+  const last = links.at(-1);
+  return (
+    !hasVerse(last) &&
+    links.some(link => hasVerse(link) && !sharedPlace([link, last], 'chapter'))
+  );
 }
 
 /**
@@ -56,37 +69,41 @@ export function createContextReader({words, books, prose}) {
     });
   }
 
-  return function placeOf(text, {start, end, lacks}, {links, unlinked}) {
+  return function placeOf(text, {start, end, items, lacks}, {links, unlinked}) {
     const last = links.at(-1);
     if (!last || unlinked.at(-1)?.start > last.start) {
+      return undefined;
+    }
+    const bracket = openBracket(text, start);
+    const sharesBracket = bracket >= 0 && bracket < last.start;
+    if (!sharesBracket && isAside(text, last.start)) {
       return undefined;
     }
     const between = text.slice(last.end, start);
     if (sameChapter.test(between) || sameChapterAt(text, end)) {
       return sharedPlace([last], lacks);
     }
-    if (otherText.test(between) || otherTextAt(text, end)) {
-      return undefined;
-    }
-    const bracket = openBracket(text, start);
-    const sharesBracket = bracket >= 0 && bracket < last.start;
     // An earlier unplaced verse shows that the passage under study is named outside the block.
+    const isStudiedElsewhere =
+      unlinked.length > 0 ||
+      isQuoted(text, last.start) ||
+      (lacks === 'chapter' && citedEarlier(links, items[0].from[0]));
     if (
-      !sharesBracket &&
-      (unlinked.length > 0 ||
-        isQuoted(text, last.start) ||
-        isAside(text, last.start))
+      (isStudiedElsewhere && !sharesBracket) ||
+      otherText.test(between) ||
+      otherTextAt(text, end)
     ) {
       return undefined;
     }
-    const sentence = sentenceStart(text, start);
-    const scope = [sharesBracket ? bracket : sentence, 0].find(
-      offset => offset <= last.start,
-    );
-    const place = sharedPlace(
-      links.filter(link => link.start >= scope),
-      lacks,
-    );
+    const sentences = sentenceStarts(text, start);
+    // A citation in brackets carries over a whole sentence only to more brackets.
+    const isInPassing = bracket < 0 && openBracket(text, last.start) >= 0;
+    if (isInPassing && sentences.at(-2) > last.end) {
+      return undefined;
+    }
+    const near = sharesBracket ? bracket : (sentences.at(-1) ?? 0);
+    const nearLinks = links.filter(link => link.start >= near);
+    const place = sharedPlace(nearLinks.length > 0 ? nearLinks : links, lacks);
     return place && !namesOtherBook(between, place.book, lacks)
       ? place
       : undefined;

@@ -36,7 +36,7 @@ export function createListReader(words, books, prose) {
     '',
   );
   const thousandsAt = matcherAt(
-    '(?<=\\s)\\d{1,3}(?:,\\d\\d[05]|\\s000)(?!\\d)',
+    '(?<=\\s)(?:\\d,\\d{3}|\\d{1,3}(?:,\\d00|\\s000))(?!\\d)',
   );
   const listMarkAt = matcherAt('(?:(\\))|\\.)\\s+\\S');
   const firstMarkBefore = matcherBefore(

@@ -34,6 +34,7 @@ function wholeWords(alternatives) {
  * - `people`, `ordinaryWords`, `otherTitles`: book names that have another meaning
  * - `onlyInCitations`: those whose other meaning is by far the likelier
  * - `beforePerson`, `measures`: the "paid" and "dollars" of "paid Mark 3 dollars"
+ * - `notSurname`: capitalised words that leave "chapter 5 of Luke" a book
  * - `otherPlurals`, `notPlural`: exceptions to "a word in -s is a thing counted"
  */
 export function vocabularyOf(language) {

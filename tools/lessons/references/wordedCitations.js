@@ -10,11 +10,11 @@ export function createWordedReader({words, books, prose, readList}) {
   const spaceAt = matcherAt('\\.?\\s(?=\\d)');
   const gapBefore = matcherBefore('\\p{L}(\\.?,?\\s)');
   const toPlaceAt = matcherAt(
-    `\\s(?:${words.of}|${words.within})\\s(?:${words.bookOf}\\s|(?:la|the)\\s(?=${words.ordinals.join('|')}))?`,
+    `\\s(?:${words.of}|${words.within})\\s(?:${words.bookOf}\\s)?`,
   );
   const otherOwnerAt = matcherAt(`\\s${words.of}\\s(?!${words.thisChapter})`);
   const surnameAt = matcherAt(
-    "[ \\u00a0]\\p{Lu}\\p{Ll}|['’]s\\s(?![Gg]ospel)",
+    `[ \\u00a0](?!${words.notSurname})\\p{Lu}\\p{Ll}|['’]s\\s(?![Gg]ospel)`,
     '',
   );
   const otherThanVerseAt = matcherAt(words.alsoOtherThanVerse);

@@ -63,7 +63,7 @@ export const en = {
   chapter: 'chapters?|chaps?|chs?',
   verse: 'verses?|vers?|vv|vss?|v',
   alsoOtherThanVerse: 'vs?',
-  range: 'through to|through|thru|to',
+  range: '(?:through to|through|thru|to)(?: verse)?',
   and: 'and|&',
   or: 'or',
   following: 'ff',
@@ -71,8 +71,9 @@ export const en = {
   within: 'in|from',
   preposition: 'of|in|on|from',
   article: 'the|three',
-  bookOf:
-    'the (?:book|gospel|letter|epistle|prophecy) (?:of|to the|to|according to)',
+  bookOf: `
+    the (?:book|gospel|letter|epistle|prophecy) (?:of|to the|to|according to)
+    the(?= (?:first|second|third))`,
   thisChapter: '(?:th(?:e|is|at) same|this|that|the) (?:chapter|psalm|passage)',
   sameChapter: 'same (?:chapter|psalm)',
   otherText: `
@@ -97,6 +98,7 @@ export const en = {
   beforePerson: `
     give|gives|gave|given|giving|hand|hands|handed|pay|pays|paid|owe|owes|owed
     lend|lent|send|sends|sent|buy|bought|offer|offered|sold|pope`,
+  notSurname: '\\p{L}+day|Sabbath|Jesus|Christ|God',
   measures: `
     times|years|months|weeks|days|hours|minutes|seconds|miles|feet|percent
     dollars|hundred|thousand|million|year-old|of (?:us|them|you)

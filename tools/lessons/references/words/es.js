@@ -67,7 +67,7 @@ export const es = {
   chapter: 'cap[ií]tulos del|cap[ií]tulos?|caps?',
   verse: 'vers[ií]culos del|vers[ií]culos?|versos?|vers|vv|vs|v',
   alsoOtherThanVerse: 'vs?',
-  range: 'hasta el|hasta|al|a',
+  range: '(?:hasta el|al)(?: versículo)?|hasta|a',
   and: 'y',
   or: 'o',
   following: 'y siguientes|y ss|ss',
@@ -75,8 +75,9 @@ export const es = {
   within: 'en el|en',
   preposition: 'del|de|en',
   article: 'los',
-  bookOf:
-    '(?:(?:el|la) )?(?:(?:libro|evangelio|carta|epístola) (?:de los|del|de|a los|a|según))(?: san)?|san',
+  bookOf: `
+    (?:el |la )?(?:libro|evangelio|carta|epístola) (?:de los|del|de|a los|a|según)(?: san)?
+    san|los|la(?= (?:primera|segunda|tercera))`,
   thisChapter: '(?:(?:este|ese|dicho) )?(?:mismo )?(?:capítulo|salmo|pasaje)',
   sameChapter: 'mismo (?:capítulo|salmo)',
   otherText: `
@@ -96,11 +97,12 @@ export const es = {
     Dan|Oseas|Joel|Amós|Jonás|Zacarías|Mateo|Marcos|Lucas|Juan|Tito|Filemón
     Santiago|Judas`,
   ordinaryWords: 'Números|Jueces|Hechos|Marcos|Mar|Sal|Mal|Col|Dan|Cantar',
-  onlyInCitations: 'Os|Ex|Hab',
+  onlyInCitations: 'Os|Ex',
   otherTitles: 'Hechos de los Apóstoles',
   beforePerson: `
     (?:di|dio|dieron|dimos|debo|debe|(?:pag|entreg)(?:ué|ó)|(?:prest|regal)[éó]) a
     (?:calle|avenida|papa)(?: san)?`,
+  notSurname: 'Jesús|Cristo|Dios',
   measures: `
     veces|vez|años?|mes|meses|semanas?|días?|horas?|minutos?|kilómetros?|km
     pesos|mil|millones|por ciento|de (?:nosotros|ellos|ustedes|cada)

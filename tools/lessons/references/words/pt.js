@@ -69,7 +69,7 @@ export const pt = {
   chapter: 'cap[ií]tulos de|cap[ií]tulos?|caps?',
   verse: 'vers(?:[ií]culos|os) de|vers[ií]culos?|versos?|vers|vv|vs|v',
   alsoOtherThanVerse: 'vs?',
-  range: 'até o|até|ao|a|à',
+  range: '(?:até o|ao)(?: versículo| verso)?|até|a|à',
   and: 'e',
   or: 'ou',
   following: 'e seguintes|e ss|ss',
@@ -105,6 +105,7 @@ export const pt = {
     (?:dei|deu|deram|demos|devo|deve) (?:a|ao|para|para o)
     (?:(?:pag|entreg)(?:uei|ou)|emprest(?:ei|ou)) (?:a|ao|para|para o)
     (?:rua|avenida|papa|dom)(?: são)?`,
+  notSurname: 'Jesus|Cristo|Deus',
   measures: `
     vezes|vez|anos?|mês|meses|semanas?|dias?|horas?|minutos?|quilômetros?|km
     reais|mil|milhões|por cento|de (?:nós|vocês|cada)|deles
