@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {mediaPlugin} from './mediaPlugin.js';
 import {workletsPlugin} from './workletsPlugin.js';
 
 // Libraries keep their browser code in .web.js files. The app has none.
@@ -19,7 +20,7 @@ export function viteConfig({root = 'dev', lessons, isProduction, outDir}) {
     define,
     // Default imports of CommonJS packages then work as they do under Metro.
     legacy: {inconsistentCjsInterop: true},
-    plugins: [workletsPlugin()],
+    plugins: [workletsPlugin(), mediaPlugin()],
     resolve: {alias: {'react-native': 'react-native-web'}, extensions},
     optimizeDeps: {
       rolldownOptions: {
