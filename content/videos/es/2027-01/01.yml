@@ -1,0 +1,7 @@
+# The Spanish videos of week 1, in the order that the app shows them. There are none yet.
+# To add one, remove each "# " below and fill in its details. docs/media.md has the rules.
+
+# - title: "Comienza el Evangelio de Marcos"
+#   duration: 5:12
+#   thumbnailUrl: https://media.example/thumbnails/es/week-1.jpg
+#   embedUrl: https://media.example/clips/es/week-1.mp4
