@@ -9,6 +9,7 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
+      setupFiles: ['<rootDir>/test/support/seed.js'],
       testMatch: ['<rootDir>/test/**/*.test.js'],
       transform,
       transformIgnorePatterns: transformOnly([

@@ -13,20 +13,19 @@ function placeEntries(entries, week) {
   return note ? [...answers, {entry: note, week}] : answers;
 }
 
-function groupWeek(weekId, entries, week) {
+/** One group for each lesson that the entries were written for; quarters may have shared these dates. */
+function groupByLesson(entries, week) {
   const placed = week ? placeEntries(entries, week) : [];
-  const groups =
-    placed.length > 0
-      ? [
-          {
-            weekId,
-            week,
-            quarterTitle: week.quarter.title,
-            weekTitle: week.title,
-            items: placed,
-          },
-        ]
-      : [];
+  const groups = week
+    ? [
+        {
+          week,
+          quarterTitle: week.quarter.title,
+          weekTitle: week.title,
+          items: [...placed],
+        },
+      ]
+    : [];
   const leftOver = entries
     .filter(entry => !placed.some(item => item.entry === entry))
     .sort((a, b) => ((a.date ?? 'last') < (b.date ?? 'last') ? -1 : 1));
@@ -40,21 +39,20 @@ function groupWeek(weekId, entries, week) {
     if (group) {
       group.items.push({entry});
     } else {
-      groups.push({weekId, quarterTitle, weekTitle, items: [{entry}]});
+      groups.push({quarterTitle, weekTitle, items: [{entry}]});
     }
   }
-  return groups;
+  return groups.filter(group => group.items.length > 0);
 }
 
 /**
- * The rows of My Answers for `weeks`, each `{id, entries, week}`: a 'week' heading and then its
- * 'entry' rows. A heading names its quarter unless that is `currentQuarter`. Where the lesson is
- * gone, a row has no `week`.
+ * The rows of My Answers for one week's entries: a 'week' heading and then its 'entry' rows.
+ * A heading names its quarter unless that is `currentQuarter`. Where the lesson is gone, a row
+ * has no `week`.
  */
-export const writtenRows = (weeks, currentQuarter) =>
-  weeks
-    .flatMap(({id, entries, week}) => groupWeek(id, entries, week))
-    .flatMap(({weekId, week, quarterTitle, weekTitle, items}) => [
+export const writtenRows = (weekId, entries, bundledWeek, currentQuarter) =>
+  groupByLesson(entries, bundledWeek).flatMap(
+    ({week, quarterTitle, weekTitle, items}) => [
       {
         type: 'week',
         key: `${weekId} ${quarterTitle} ${weekTitle}`,
@@ -67,4 +65,5 @@ export const writtenRows = (weeks, currentQuarter) =>
             : `${quarterTitle} · ${quarterIdOf(weekId).slice(0, 4)}`,
       },
       ...items.map(item => ({type: 'entry', key: item.entry.id, ...item})),
-    ]);
+    ],
+  );

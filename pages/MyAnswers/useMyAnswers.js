@@ -6,9 +6,9 @@ import {scopeOf} from '../../data/state/studySlice.js';
 import {listWrittenWeeks} from '../../data/storage/studyRecords.js';
 import {writtenRows} from '../../logic/writtenRows.js';
 
-// Weeks are read a few at a time as the list scrolls, so years of answers open as fast as a month's.
-const WEEKS_AT_A_TIME = 2;
+const ROWS_AT_A_TIME = 12;
 
+/** The list's rows. Weeks are read only as it scrolls, so years of answers open as fast as a month's. */
 export function useMyAnswers() {
   const dispatch = useDispatch();
   const {records, today} = useRuntime();
@@ -16,36 +16,41 @@ export function useMyAnswers() {
   const {language} = edition;
   const study = useSelector(state => state.study);
   const isOpen = useSelector(state => state.storage.status === 'ready');
-  const [wanted, setWanted] = useState(WEEKS_AT_A_TIME);
+  const [wanted, setWanted] = useState(ROWS_AT_A_TIME);
 
-  const list = useMemo(() => {
-    const ids = isOpen ? listWrittenWeeks(records, language) : [];
-    const weeks = ids
-      .slice(0, wanted)
-      .map(id => ({id, language, ...study[scopeOf(language, id)]}));
-    const ready = weeks.filter(week => week.status === 'ready');
-    return {
-      rows: writtenRows(
-        ready.map(week => ({...week, week: edition.week(week.id)})),
-        edition.quarterFor(today()),
-      ),
-      unread: weeks.filter(week => !week.status),
-      hasMore: ids.length > wanted,
-      isEmpty: isOpen && ids.length === 0,
-    };
+  const {rows, unreadId, isEmpty} = useMemo(() => {
+    const ids = listWrittenWeeks(records, language);
+    const list = {rows: [], isEmpty: isOpen && ids.length === 0};
+    for (const id of ids) {
+      const stored = study[scopeOf(language, id)];
+      if (list.rows.length >= wanted) {
+        break;
+      }
+      if (!stored) {
+        return {...list, unreadId: id};
+      }
+      list.rows.push(
+        ...writtenRows(
+          id,
+          stored.entries ?? [],
+          edition.week(id),
+          edition.quarterFor(today()),
+        ),
+      );
+    }
+    return list;
   }, [edition, isOpen, language, records, study, today, wanted]);
 
   useEffect(() => {
-    // One at a time and in order, so that rows only ever arrive at the end.
-    if (list.unread.length > 0) {
-      dispatch(loadWeek(list.unread[0]));
+    if (unreadId) {
+      dispatch(loadWeek({language, id: unreadId}));
     }
-  }, [dispatch, list]);
+  }, [dispatch, language, unreadId]);
 
   return {
-    rows: list.rows,
-    isEmpty: list.isEmpty,
-    isLoading: list.unread.length > 0,
-    loadMore: () => list.hasMore && setWanted(wanted + WEEKS_AT_A_TIME),
+    rows,
+    isEmpty,
+    isLoading: Boolean(unreadId),
+    loadMore: () => setWanted(rows.length + ROWS_AT_A_TIME),
   };
 }
