@@ -15,31 +15,29 @@ export function usePinchToResize({scroller, place, onStart}) {
   const [liveSize, setLiveSize] = useState(null);
 
   const pinch = useMemo(() => {
-    const now = {};
+    const grip = {y: 0};
     return Gesture.Pinch()
       .simultaneousWithExternalGesture(scroller.view)
       .runOnJS(true)
-      .onStart(({focalY}) => {
+      .onTouchesDown(({allTouches}) => {
+        grip.y = (allTouches[0].y + allTouches.at(-1).y) / 2;
+      })
+      .onStart(() => {
         onStart();
-        const size = selectTextSize(store.getState());
-        Object.assign(now, {
-          from: size,
-          size,
-          y: focalY,
-          spot: place.spotAt(focalY),
-        });
-        setLiveSize(size);
+        grip.spot = place.spotAt(grip.y);
+        grip.from = grip.size = selectTextSize(store.getState());
+        setLiveSize(grip.size);
       })
       .onUpdate(({scale}) => {
-        const size = pinchedTextSize(now.from, scale);
-        if (size !== now.size) {
-          now.size = size;
-          place.hold(now.spot, now.y);
+        const size = pinchedTextSize(grip.from, scale);
+        if (size !== grip.size) {
+          grip.size = size;
+          place.hold(grip.spot, grip.y);
           setLiveSize(size);
         }
       })
       .onEnd(() => {
-        store.dispatch(chooseSettings({textSizePt: now.size}));
+        store.dispatch(chooseSettings({textSizePt: grip.size}));
         setLiveSize(null);
       });
   }, [onStart, place, scroller, store]);

@@ -3,6 +3,7 @@ import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BaseButton} from '../../components/buttons/BaseButton.jsx';
 import {RoundButton} from '../../components/buttons/RoundButton.jsx';
+import {Banner} from '../../components/layout/Banner.jsx';
 import {SidePanel} from '../../components/popups/SidePanel.jsx';
 import {Glyph} from '../../components/text/Glyph.jsx';
 import {GlyphRow} from '../../components/text/GlyphRow.jsx';
@@ -24,6 +25,30 @@ const ITEMS = [
 ];
 
 export const OpenMenuContext = createContext(null);
+
+/** Leads back to a reading other than today's that was left for another screen. */
+function ResumeReading({onClosed}) {
+  const {t} = usePhrases();
+  const {today} = useRuntime();
+  const edition = useEdition();
+  const {reading, current, resume} = useMoves();
+  const day = reading() && edition.day(reading().params.dayId);
+  if (!day || day.date === today() || current().name === 'dayReader') {
+    return null;
+  }
+  return (
+    <Banner
+      testID="sideMenu.resume"
+      icon="bookmark-outline"
+      title={t('menu.resume')}
+      detail={day.title}
+      onPress={() => {
+        onClosed();
+        resume();
+      }}
+    />
+  );
+}
 
 function SideMenu({onClosed}) {
   const styles = useStyles();
@@ -84,6 +109,7 @@ function SideMenu({onClosed}) {
                 <GlyphRow icon={icon} label={t(phrase)} />
               </BaseButton>
             ))}
+            <ResumeReading onClosed={onClosed} />
           </View>
         </>
       )}

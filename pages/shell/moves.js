@@ -19,16 +19,19 @@ export function useMoves() {
   return useMemo(() => {
     const stack = () => navigation.getRootState().routes;
     const show = routes => navigation.reset({index: routes.length - 1, routes});
+    const reading = () => stack().find(route => route.name === 'dayReader');
     const home = () => show([homeRoute(edition, today())]);
     return {
       home,
       current: () => stack().at(-1),
+      /** The reading that was left open, if any. */
+      reading,
+      resume: () => show([reading()]),
       back: () => (stack().length > 1 ? navigation.goBack() : home()),
       open: (name, params) =>
         show([...stack().filter(route => route.name !== name), {name, params}]),
       /** A screen of the side menu; Back leads from it to the reading. */
-      switchTo: name =>
-        show([...stack().filter(route => route.name === 'dayReader'), {name}]),
+      switchTo: name => show([reading(), {name}].filter(Boolean)),
     };
   }, [edition, navigation, today]);
 }
