@@ -1,5 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 import {createFingers} from './fingers.js';
+import {createReader} from './reader.js';
 
 /** The Thursday of week 2, in New York, which is the flows' time zone. */
 export const THURSDAY = '2027-01-07T09:00:00-05:00';
@@ -85,6 +86,7 @@ export const test = base.extend({
     await provide(createApp(page, await createFingers(page)));
     expect(errors).toEqual([]);
   },
+  reader: ({page, app}, provide) => provide(createReader(page, app)),
 });
 
 export {expect};
