@@ -30,7 +30,7 @@ function Trouble({day, cause}) {
       style={styles.trouble}>
       <LabelButton
         look="raised"
-        label={t('common.retry')}
+        label={t('narration.retry')}
         onPress={() => narrator.play(day)}
         style={styles.retry}
       />
