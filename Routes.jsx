@@ -12,6 +12,8 @@ import {homeRoute} from './pages/shell/moves.js';
 import {ScreenGuard} from './pages/shell/ScreenGuard.jsx';
 import {SideMenuHost} from './pages/shell/SideMenu.jsx';
 import {useAppLifecycle} from './pages/shell/useAppLifecycle.js';
+import {VideoPlayer} from './pages/Videos/VideoPlayer.jsx';
+import {Videos} from './pages/Videos/Videos.jsx';
 import {usePalette, useScheme} from './styles/theme.js';
 
 const Stack = createStackNavigator();
@@ -36,6 +38,8 @@ function Screens() {
         <Stack.Screen name="settings" component={Settings} />
       </Stack.Group>
       <Stack.Screen name="review" component={Review} />
+      <Stack.Screen name="videos" component={Videos} />
+      <Stack.Screen name="videoPlayer" component={VideoPlayer} />
     </Stack.Navigator>
   );
 }

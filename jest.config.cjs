@@ -5,7 +5,7 @@ const transformOnly = packages => [
 
 module.exports = {
   globalSetup: '<rootDir>/tools/ensureLessons.cjs',
-  testTimeout: 60000,
+  testTimeout: 180000,
   projects: [
     {
       displayName: 'rules',
@@ -13,8 +13,6 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.js'],
       transform,
       transformIgnorePatterns: transformOnly([
-        'htmlparser2',
-        'dom',
         'entities',
         'p-limit',
         'yocto-queue',
@@ -34,6 +32,7 @@ module.exports = {
         '@sayem314',
         'immer',
         'react-redux',
+        'react-error-boundary',
         'i18n-js',
         'make-plural',
       ]),

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {dateOf} from '../../logic/calendar.js';
 import {clock} from '../standIns/clock.js';
 import {network} from '../standIns/network.js';
+import {Notification} from './Notification.jsx';
 
 /** The controls beside the phone frame. As a popover it is drawn outside the frame that holds it. */
 export function Panel({onRelaunch}) {
@@ -41,6 +42,7 @@ export function Panel({onRelaunch}) {
           onChange={event => network.setOffline(event.target.checked)}
         />
       </label>
+      <Notification />
       <p>
         Hold the mouse button on a word to select it. Esc closes popups, as
         Android’s Back does.

@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {previewAudio} from './audio/previewAudio.js';
 import {clock} from './clock.js';
+import {previewVideos} from './videos/previewVideos.js';
 
 export const previewServices = {
   storage: AsyncStorage,
+  audio: previewAudio,
+  videos: previewVideos,
   now: clock.now,
   preferredLanguages: () => navigator.languages,
   keepAwake(awake) {

@@ -166,4 +166,4 @@ test('what was shown as saved survives any kill, and nothing deleted comes back'
     {numRuns: 1000},
   );
   expect(survivors).toBeGreaterThan(1000);
-}, 180_000);
+});
