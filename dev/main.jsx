@@ -4,6 +4,7 @@ import {createPortal} from 'react-dom';
 import {App} from '../App.jsx';
 import {createRuntime} from '../data/runtime.js';
 import {version} from '../package.json';
+import {loadBundled} from './loadBundled.js';
 import {Panel} from './panel/Panel.jsx';
 import {imitatePhoneTouches} from './phoneTouches.js';
 import {previewServices} from './standIns/previewServices.js';
@@ -21,11 +22,7 @@ function Preview({runtime}) {
   );
 }
 
-// A phone has its lessons and fonts from the start, so the preview loads them all before it begins.
-const [lessons] = await Promise.all([
-  fetch('/lessons.json').then(response => response.json()),
-  ...[...document.fonts].map(font => font.load()),
-]);
+const lessons = await loadBundled('/lessons.json');
 const runtime = createRuntime({...previewServices, lessons, version});
 
 imitatePhoneTouches();

@@ -9,6 +9,7 @@ const OPTIONS = {
   port: {type: 'string'},
   lessons: {type: 'string'},
   production: {type: 'boolean'},
+  root: {type: 'string'},
 };
 
 function buildOwnLessons() {
@@ -16,7 +17,7 @@ function buildOwnLessons() {
   return 'data/lessons/built';
 }
 
-async function serve({port, lessons = buildOwnLessons(), production}) {
+async function serve({port, lessons = buildOwnLessons(), production, root}) {
   if (port !== undefined && !(/^\d+$/.test(port) && port <= 65535)) {
     throw new Error(`--port takes a number up to 65535, not "${port}".`);
   }
@@ -32,6 +33,7 @@ async function serve({port, lessons = buildOwnLessons(), production}) {
   };
   const config = {
     ...viteConfig({
+      root,
       lessons,
       isProduction: production,
       outDir: `build/preview-${address.port}`,
