@@ -16,6 +16,7 @@ body,
 /* What follows makes the browser behave as a phone does. */
 * {
   overflow-anchor: none;
+  overscroll-behavior-x: none;
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
 }

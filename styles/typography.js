@@ -41,8 +41,8 @@ const createTypeScale = size =>
     question: face(FONTS.serifBold, size, 1.5),
     answer: face(FONTS.sans, size * 0.95, 1.45),
     verseNumber: {
-      fontFamily: FONTS.sansBold,
-      fontSize: Math.round(size * 0.72),
+      fontFamily: FONTS.serifBold,
+      fontSize: Math.round(size * 0.8),
     },
   });
 

@@ -18,6 +18,7 @@ export function TopBar({leading, title, trailing}) {
       <Typeset
         variant="bar"
         role="heading"
+        aria-level={1}
         maxFontSizeMultiplier={1.4}
         style={styles.title}>
         {title}

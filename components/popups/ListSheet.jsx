@@ -69,6 +69,7 @@ export function ListSheet({
         <BottomSheet
           ref={sheet}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

@@ -30,6 +30,8 @@ export async function createFingers(page) {
       );
       await pause(16);
     }
+    // Chromium swallows the tap that follows a fling, so the fingers come to rest.
+    await pause(120);
   }
 
   /** Puts fingers down, moves them, runs `whileDown` and lifts them. */

@@ -2,23 +2,12 @@ import {parseISO} from 'date-fns/parseISO';
 import {I18n} from 'i18n-js';
 import en from './en.json';
 import es from './es.json';
-import narration from './narration.json';
 import pt from './pt.json';
-import videos from './videos.json';
 
 const PHRASES = {en, es, pt};
 
 function createPhrasebook(language) {
-  const i18n = new I18n(
-    {
-      [language]: {
-        ...PHRASES[language],
-        narration: narration[language],
-        videos: videos[language],
-      },
-    },
-    {locale: language},
-  );
+  const i18n = new I18n({[language]: PHRASES[language]}, {locale: language});
   const fixed = {};
   const t = (key, values) =>
     values ? i18n.t(key, values) : (fixed[key] ??= i18n.t(key));

@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   spacing: {paddingBottom: 10},
   card: {padding: 0},
   words: {gap: SPACE.xs, padding: GUTTER},
-  date: {paddingRight: SPACE.xxl},
+  date: {marginRight: SPACE.xxl},
   delete: {position: 'absolute', top: 0, right: 0},
 });

@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {LabelButton} from '../../components/buttons/LabelButton.jsx';
@@ -18,8 +19,10 @@ import {Scrubber} from './Scrubber.jsx';
 function Trouble({day, cause}) {
   const {t} = usePhrases();
   const {narrator} = useRuntime();
-  // An error that has been seen here does not follow the reader to the next day.
-  useEffect(() => () => narrator.dismissError(day), [narrator, day]);
+  // An error that has been seen here does not follow the reader to another day or screen.
+  useFocusEffect(
+    useCallback(() => () => narrator.dismissError(day), [narrator, day]),
+  );
   return (
     <Banner
       role="alert"
@@ -30,7 +33,7 @@ function Trouble({day, cause}) {
       style={styles.trouble}>
       <LabelButton
         look="raised"
-        label={t('narration.retry')}
+        label={t('common.retry')}
         onPress={() => narrator.play(day)}
         style={styles.retry}
       />

@@ -3,8 +3,6 @@ import path from 'node:path';
 import {LANGUAGE_CODES} from '../../logic/language/languages.js';
 import {scanSource} from '../lessons/source/scanSource.js';
 
-const LITTER = /^(\.|__MACOSX$|Thumbs\.db$|desktop\.ini$)/;
-
 // The lessons' scan passes over whatever is outside the language folders. Here that is a mistake.
 const listFolder = folder => [
   ...readdirSync(folder).filter(

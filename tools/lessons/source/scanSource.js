@@ -3,7 +3,7 @@ import path from 'node:path';
 import {LANGUAGE_CODES} from '../../../logic/language/languages.js';
 
 // What Finder, Explorer, editors and archives leave behind.
-const LITTER = /^(\.|__MACOSX$|Thumbs\.db$|desktop\.ini$)/;
+export const LITTER = /^(\.|__MACOSX$|Thumbs\.db$|desktop\.ini$)/;
 
 const isFolder = file => statSync(file, {throwIfNoEntry: false})?.isDirectory();
 
