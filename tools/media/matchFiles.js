@@ -1,12 +1,15 @@
 import {existsSync, readdirSync} from 'node:fs';
 import path from 'node:path';
 import {LANGUAGE_CODES} from '../../logic/language/languages.js';
-import {scanSource} from '../lessons/source/scanSource.js';
+import {
+  IGNORED_FILE_PATTERN,
+  scanSource,
+} from '../lessons/source/scanSource.js';
 
 // The lessons' scan passes over whatever is outside the language folders. Here that is a mistake.
 const listFolder = folder => [
   ...readdirSync(folder).filter(
-    name => !LANGUAGE_CODES.includes(name) && !LITTER.test(name),
+    name => !LANGUAGE_CODES.includes(name) && !IGNORED_FILE_PATTERN.test(name),
   ),
   ...scanSource(folder).flatMap(({files}) => files),
 ];

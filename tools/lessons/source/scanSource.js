@@ -2,14 +2,14 @@ import {readdirSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {LANGUAGE_CODES} from '../../../logic/language/languages.js';
 
-// What Finder, Explorer, editors and archives leave behind.
-export const LITTER = /^(\.|__MACOSX$|Thumbs\.db$|desktop\.ini$)/;
+// Hidden files, and metadata files created by Finder, Explorer and archive tools.
+export const IGNORED_FILE_PATTERN = /^(\.|__MACOSX$|Thumbs\.db$|desktop\.ini$)/;
 
 const isFolder = file => statSync(file, {throwIfNoEntry: false})?.isDirectory();
 
 function listFiles(source, folder) {
   return readdirSync(path.join(source, folder))
-    .filter(name => !LITTER.test(name))
+    .filter(name => !IGNORED_FILE_PATTERN.test(name))
     .sort()
     .map(name => `${folder}/${name}`)
     .flatMap(name =>
