@@ -16,7 +16,8 @@ body,
 /* What follows makes the browser behave as a phone does. */
 * {
   overflow-anchor: none;
-  overscroll-behavior-x: none;
+  /* Disables Chromium's swipe-to-navigate gesture on horizontal drags. */
+  touch-action: pan-y;
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
 }
