@@ -29,17 +29,18 @@ function Screens() {
     cardStyle: {flex: 1},
     ...(useReducedMotion() && AT_ONCE),
   };
+  // With Metro's inline requires, getComponent defers loading a screen's modules until it opens.
   return (
     <Stack.Navigator screenOptions={options} screenLayout={guardScreen}>
       <Stack.Group screenOptions={AT_ONCE}>
-        <Stack.Screen name="dayReader" component={DayReader} />
-        <Stack.Screen name="overview" component={Overview} />
-        <Stack.Screen name="myAnswers" component={MyAnswers} />
-        <Stack.Screen name="settings" component={Settings} />
+        <Stack.Screen name="dayReader" getComponent={() => DayReader} />
+        <Stack.Screen name="overview" getComponent={() => Overview} />
+        <Stack.Screen name="myAnswers" getComponent={() => MyAnswers} />
+        <Stack.Screen name="settings" getComponent={() => Settings} />
       </Stack.Group>
-      <Stack.Screen name="review" component={Review} />
-      <Stack.Screen name="videos" component={Videos} />
-      <Stack.Screen name="videoPlayer" component={VideoPlayer} />
+      <Stack.Screen name="review" getComponent={() => Review} />
+      <Stack.Screen name="videos" getComponent={() => Videos} />
+      <Stack.Screen name="videoPlayer" getComponent={() => VideoPlayer} />
     </Stack.Navigator>
   );
 }

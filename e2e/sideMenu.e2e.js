@@ -25,7 +25,11 @@ test('moving about never piles up screens', async ({app, page}) => {
   );
   for (let round = 0; round < 3; round++) {
     await page.getByRole('button', {name: 'Review for class'}).tap();
-    await app.button('Write an answer').last().tap();
+    await app
+      .part(/^review\.day\..*-d6$/)
+      .getByText('Write an answer')
+      .last()
+      .tap();
   }
   await expect(screens).toHaveCount(2);
   for (const screen of ['overview', 'settings', 'myAnswers', 'overview']) {

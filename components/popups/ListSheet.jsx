@@ -87,6 +87,7 @@ export function ListSheet({
             testID={`${testID}.list`}
             tabIndex={0}
             initialNumToRender={8}
+            maxToRenderPerBatch={3}
             windowSize={5}
             contentContainerStyle={{
               paddingHorizontal: SPACE.xl,

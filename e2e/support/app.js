@@ -14,10 +14,19 @@ function createApp(page, fingers) {
       });
       document.dispatchEvent(new Event('visibilitychange'));
     }, state);
-  const hasStarted = () => page.getByRole('heading').first().waitFor();
+  // A background task runs only after React has finished its low-priority renders.
+  const waitForRender = () =>
+    page.evaluate(() =>
+      window.scheduler.postTask(() => {}, {priority: 'background'}),
+    );
+  async function waitForStartup() {
+    await page.getByRole('heading').first().waitFor();
+    await waitForRender();
+  }
 
   const app = {
     fingers,
+    waitForRender,
     button: name => page.getByRole('button', {name, exact: true}),
     /** What has this test id, on the screen in front. */
     part: id => page.getByTestId(id).filter({visible: true}),
@@ -27,11 +36,11 @@ function createApp(page, fingers) {
     async launch(time = THURSDAY) {
       await app.setTime(time);
       await page.goto('/');
-      await hasStarted();
+      await waitForStartup();
     },
     async relaunch() {
       await page.reload();
-      await hasStarted();
+      await waitForStartup();
     },
     /** Serves these lessons, in the form that the lesson build writes, from the next launch on. */
     useLessons: lessons =>
@@ -46,6 +55,7 @@ function createApp(page, fingers) {
       await page.getByRole('button', {name: /^Men[uú]$/}).tap();
       await page.getByTestId(`sideMenu.${screen}`).tap();
       await expect(page.getByTestId('sideMenu')).toBeHidden();
+      await waitForRender();
     },
     async chooseLanguage(code) {
       await app.goTo('settings');

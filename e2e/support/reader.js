@@ -12,10 +12,13 @@ export function createReader(page, app) {
     toolbar: app.part('dayReader.toolbar'),
 
     offset: () => scroll.evaluate(element => element.scrollTop),
-    scrollTo: y =>
-      scroll.evaluate((element, top) => (element.scrollTop = top), y),
+    async scrollTo(y) {
+      await app.waitForRender();
+      await scroll.evaluate((element, top) => (element.scrollTop = top), y);
+    },
 
     async answer(index, text) {
+      await app.waitForRender();
       await reader.boxes.nth(index).tap();
       await page.keyboard.insertText(text);
     },

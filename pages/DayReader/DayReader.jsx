@@ -7,20 +7,19 @@ import {FRIDAY} from '../../logic/calendar.js';
 import {SPACE, TOUCH_TARGET} from '../../styles/metrics.js';
 import {ClassBanner} from '../lesson/ClassBanner.jsx';
 import {VerseSheetHost} from '../lesson/VerseSheet.jsx';
+import {KeepAwake} from '../shell/KeepAwake.jsx';
 import {useMoves} from '../shell/moves.js';
 import {Screen} from '../shell/Screen.jsx';
 import {MissingLesson} from '../shell/ScreenGuard.jsx';
 import {ReadingArea} from './ReadingArea.jsx';
-import {Section} from './Section.jsx';
+import {Sections} from './Sections.jsx';
 import {useDayReader} from './useDayReader.js';
 
 function Reader({day, target, from}) {
   const {t, dateLabel} = usePhrases();
   const {open, back} = useMoves();
-  const {sections, measure, isToday, previous, next, ...area} = useDayReader(
-    day,
-    target,
-  );
+  const {sections, handleSectionLayout, isToday, previous, next, ...area} =
+    useDayReader(day, target);
   const weekId = day.week.id;
 
   return (
@@ -39,6 +38,7 @@ function Reader({day, target, from}) {
           style={styles.pill}
         />
       }>
+      <KeepAwake />
       {from && (
         <LabelButton
           icon="arrow-left"
@@ -49,7 +49,9 @@ function Reader({day, target, from}) {
       )}
       <VerseSheetHost week={day.week}>
         <ReadingArea day={day} {...area}>
-          <View onLayout={measure(0)} style={styles.header}>
+          <View
+            onLayout={event => handleSectionLayout(0, event)}
+            style={styles.header}>
             {isToday && <ClassBanner />}
             <PagerHeader
               testID="dayReader.header"
@@ -59,14 +61,12 @@ function Reader({day, target, from}) {
               next={{label: t('dayReader.nextDay'), ...next}}
             />
           </View>
-          {sections.map((blocks, index) => (
-            <Section
-              key={index}
-              day={day}
-              blocks={blocks}
-              onLayout={measure(index + 1)}
-            />
-          ))}
+          <Sections
+            day={day}
+            sections={sections}
+            hasPendingScroll={area.place.hasPendingScroll()}
+            onSectionLayout={handleSectionLayout}
+          />
           {day.weekday === FRIDAY && (
             <Banner
               icon="account-group-outline"

@@ -38,6 +38,7 @@ export function createPlaceKeeper(scroller) {
       held = null;
     },
     restore,
+    hasPendingScroll: () => held !== null,
 
     /** Takes a section's new layout, and returns whether the page has changed. */
     measure(index, layout) {

@@ -5,7 +5,6 @@ import {useScroller} from '../../components/layout/scroller.js';
 import {useEdition, useLoadedWeek, useRuntime} from '../../data/hooks.js';
 import {shiftDate} from '../../logic/calendar.js';
 import {sectionsOf} from '../../logic/sections.js';
-import {useScreenAwake} from '../shell/useScreenAwake.js';
 import {createSelection} from './selection/selection.js';
 import {useReadingPlace} from './useReadingPlace.js';
 
@@ -17,7 +16,6 @@ export function useDayReader(day, target) {
   const place = useReadingPlace({day, sections, scroller, target});
   const [selection] = useState(() => createSelection(scroller));
   useLoadedWeek(day.week);
-  useScreenAwake();
   useEffect(() => selection.clear, [day, selection]);
 
   function arrow(days) {
@@ -39,7 +37,8 @@ export function useDayReader(day, target) {
     isToday: day.date === useRuntime().today(),
     previous: arrow(-1),
     next: arrow(1),
-    measure: index => event => {
+    /** `index` is 0 for the header; the day's sections start at 1. */
+    handleSectionLayout(index, event) {
       if (place.measure(index, event.nativeEvent.layout)) {
         selection.clear();
       }

@@ -34,7 +34,9 @@ export function useReadingPlace({day, sections, scroller, target}) {
     shown.current = day;
     if (before.id !== day.id) {
       keeper.release();
-      scroller.scrollTo(0);
+      if (scroller.offset !== 0) {
+        scroller.scrollTo(0);
+      }
     } else if (before !== day) {
       keeper.holdTop();
     }

@@ -1,20 +1,22 @@
 import {Keyboard} from 'react-native';
+import {IncrementalList} from '../../components/layout/IncrementalList.jsx';
 import {PagerHeader} from '../../components/layout/PagerHeader.jsx';
 import {useScroller} from '../../components/layout/scroller.js';
 import {ScrollPage} from '../../components/layout/ScrollPage.jsx';
 import {useEdition, useLoadedWeek, usePhrases} from '../../data/hooks.js';
 import {VerseSheetHost} from '../lesson/VerseSheet.jsx';
+import {KeepAwake} from '../shell/KeepAwake.jsx';
 import {Screen} from '../shell/Screen.jsx';
 import {MissingLesson} from '../shell/ScreenGuard.jsx';
-import {useScreenAwake} from '../shell/useScreenAwake.js';
 import {ClassNotes} from './ClassNotes.jsx';
 import {DayReview} from './DayReview.jsx';
 import {WeekSummary} from './WeekSummary.jsx';
 
+const INITIAL_DAY_COUNT = 2;
+
 function WeekReview({week, navigation}) {
   const {t, dateRange} = usePhrases();
   useLoadedWeek(week);
-  useScreenAwake();
 
   function arrow(step, phrase) {
     const other = week.quarter.weeks[week.index - 1 + step];
@@ -30,6 +32,7 @@ function WeekReview({week, navigation}) {
 
   return (
     <Screen testID="review" title={t('review.title')} isInner>
+      <KeepAwake />
       <VerseSheetHost week={week}>
         <ScrollPage testID="review.scroll" scroller={useScroller()}>
           <PagerHeader
@@ -41,9 +44,11 @@ function WeekReview({week, navigation}) {
           />
           <WeekSummary week={week} />
           <ClassNotes week={week} />
-          {week.days.map(day => (
-            <DayReview key={day.weekday} day={day} />
-          ))}
+          <IncrementalList resetKey={week.id} initialCount={INITIAL_DAY_COUNT}>
+            {week.days.map(day => (
+              <DayReview key={day.weekday} day={day} />
+            ))}
+          </IncrementalList>
         </ScrollPage>
       </VerseSheetHost>
     </Screen>

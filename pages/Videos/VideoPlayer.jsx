@@ -9,9 +9,9 @@ import {StateMessage} from '../../components/layout/StateMessage.jsx';
 import {Typeset} from '../../components/text/Typeset.jsx';
 import {useEdition, usePhrases} from '../../data/hooks.js';
 import {COLUMN, SPACE} from '../../styles/metrics.js';
+import {KeepAwake} from '../shell/KeepAwake.jsx';
 import {Screen} from '../shell/Screen.jsx';
 import {MissingLesson} from '../shell/ScreenGuard.jsx';
-import {useScreenAwake} from '../shell/useScreenAwake.js';
 import {Stage} from './Stage.jsx';
 import {useIsLowWindow} from './useIsLowWindow.js';
 import {VideoList} from './VideoList.jsx';
@@ -36,7 +36,6 @@ function Watching({week, video, others, onChoose}) {
     setFailed(true);
     setStartSec(earlier => reachedSec || earlier);
   }, []);
-  useScreenAwake();
 
   if (hasFailed) {
     return (
@@ -103,6 +102,7 @@ export function VideoPlayer({route, navigation}) {
   const week = useEdition().week(weekId);
   return week ? (
     <Screen testID="videoPlayer" title={t('videos.title')} isInner>
+      <KeepAwake />
       <Watching
         key={videoId}
         week={week}

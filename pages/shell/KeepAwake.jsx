@@ -3,8 +3,11 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useRuntime} from '../../data/hooks.js';
 
-/** Keeps the display on while this screen is in front and the app is in the foreground. */
-export function useScreenAwake() {
+/**
+ * Keeps the display on while the enclosing screen is focused and the app is in the foreground.
+ * It is a component so that a focus change does not re-render the whole screen.
+ */
+export function KeepAwake() {
   const {keepAwake} = useRuntime();
   const isFocused = useIsFocused();
 
@@ -12,12 +15,14 @@ export function useScreenAwake() {
     if (!isFocused) {
       return undefined;
     }
-    const follow = state => keepAwake(state !== 'background');
-    follow(AppState.currentState);
-    const subscription = AppState.addEventListener('change', follow);
+    const handleAppState = state => keepAwake(state !== 'background');
+    handleAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', handleAppState);
     return () => {
       subscription.remove();
       keepAwake(false);
     };
   }, [isFocused, keepAwake]);
+
+  return null;
 }
