@@ -12,7 +12,7 @@
 
   body {
     width: 390px;
-    height: min(844px, 100vh - 48px);
+    max-height: min(844px, 100vh - 48px);
     border: 10px solid #060c0b;
     border-radius: 36px;
     box-shadow: 0 20px 60px #0008;
