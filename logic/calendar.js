@@ -5,7 +5,7 @@ import {parseISO} from 'date-fns/parseISO';
 
 // A date here is an ISO string such as "2027-01-07": a calendar day, with no time or zone.
 
-export const DAYS_IN_WEEK = 7;
+const DAYS_IN_WEEK = 7;
 export const FRIDAY = 6;
 
 /** The calendar day of a moment, in the device's zone. */

@@ -1,4 +1,4 @@
-export const AUTOSAVE_MS = 500;
+const AUTOSAVE_MS = 500;
 
 /** Saves that wait for a pause in typing. Each is kept by id, so that one box never displaces another. */
 export function createPendingEdits() {

@@ -1,7 +1,8 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {USAGE, UsageError, readOptions} from './options.js';
+import {USAGE, readOptions} from './options.js';
 import {describeProblem} from './problems.js';
+import {reportCommandError} from './reportCommandError.js';
 import {scanSource} from './source/scanSource.js';
 import {fingerprintInputs, isUpToDate, writeStamped} from './stamp.js';
 import {count, summarize} from './summary.js';
@@ -52,13 +53,7 @@ export async function runCommand(args, root, terminal) {
     }
     return await buildIfChanged(options, root, terminal);
   } catch (error) {
-    if (error instanceof UsageError) {
-      terminal.error(`${error.message}\n\n${USAGE}`);
-    } else if (error.syscall) {
-      terminal.error(`A file or folder cannot be used. ${error.message}`);
-    } else {
-      throw error;
-    }
+    reportCommandError(error, USAGE, terminal);
     return 1;
   }
 }

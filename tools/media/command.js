@@ -1,6 +1,6 @@
 import {buildLessons} from '../lessons/buildLessons.js';
-import {UsageError} from '../lessons/options.js';
 import {createProblems, describeProblem} from '../lessons/problems.js';
+import {reportCommandError} from '../lessons/reportCommandError.js';
 import {count} from '../lessons/summary.js';
 import {planAudio} from './audio/planAudio.js';
 import {writeAudio} from './audio/writeAudio.js';
@@ -58,13 +58,7 @@ export async function runCommand(args, {root, terminal, runProgram}) {
     }
     return await makeMedia(options, {terminal, runProgram});
   } catch (error) {
-    if (error instanceof UsageError) {
-      terminal.error(`${error.message}\n\n${USAGE}`);
-    } else if (error.syscall) {
-      terminal.error(`A file or folder cannot be used. ${error.message}`);
-    } else {
-      throw error;
-    }
+    reportCommandError(error, USAGE, terminal);
     return 1;
   }
 }

@@ -83,7 +83,7 @@ test.each([
   ['--bible=fr=x.txt', 'LANG is one of en, es, pt'],
   ['--bible=es=HERE/nowhere.txt', 'there is no file'],
   ['--out=HERE/bibles/small.txt', '--out takes a folder'],
-  ['--out=HERE/bibles/small.txt/out', 'cannot be used'],
+  ['--out=HERE/bibles/small.txt/out', 'File system error'],
   ['--report=HERE', '--report takes a file'],
 ])('%s gets a plain message', async (option, message) => {
   const {code, stderr} = await lessons(option.replace('HERE', space.source));

@@ -37,12 +37,12 @@ export const daysAfter = (date, days) => date && addDays(date, days);
 export const daysBetween = (start, end) => differenceInCalendarDays(end, start);
 
 /** Reports a date field that differs from the date its position gives. Either may be unknown. */
-export function checkDate({fields, lineOf}, name, expected, report) {
+export function checkDate({fields, getFieldLine}, name, expected, report) {
   const found = fields[name];
   if (found && expected && daysBetween(found, expected) !== 0) {
     report.error(
       `"${name}" is ${spellDate(found)}, but by its position it should be ${lightFormat(expected, 'dd/MM/yyyy')} (${spellDate(expected)}).`,
-      lineOf(name),
+      getFieldLine(name),
     );
   }
 }
@@ -50,12 +50,12 @@ export function checkDate({fields, lineOf}, name, expected, report) {
 const WEEKDAYS = {Friday: 5, Saturday: 6};
 
 /** A date field's value if it falls on that weekday; otherwise it is reported. */
-export function dateOn(weekday, {fields, lineOf}, name, report) {
+export function dateOn(weekday, {fields, getFieldLine}, name, report) {
   const found = fields[name];
   if (found && found.getDay() !== WEEKDAYS[weekday]) {
     report.error(
       `"${name}" is ${spellDate(found)}, which is not a ${weekday}.`,
-      lineOf(name),
+      getFieldLine(name),
     );
     return undefined;
   }

@@ -1,5 +1,5 @@
 import {coerce, defaulted, refine, string, validate} from 'superstruct';
-import {LineCounter, parseDocument} from 'yaml';
+import {parseYaml} from './parseYaml.js';
 import {cleanText, readText} from './text.js';
 
 const trimmedText = coerce(string(), string(), text => text.trim());
@@ -30,30 +30,24 @@ function describeFailure(name, {path, value, refinement, message, type}) {
 
 /**
  * Parses YAML and checks each field against its struct. Returns the fields that passed, so that
- * one bad field hides no other problem, and `lineOf(name)` for later messages about them.
+ * one bad field hides no other problem, and `getFieldLine(name)` for later messages about them.
  */
 export function parseFields(text, schema, report) {
-  const lineCounter = new LineCounter();
-  // The failsafe schema keeps a title such as 1844 or No as the text that was typed.
-  const document = parseDocument(text, {
-    schema: 'failsafe',
-    prettyErrors: false,
-    logLevel: 'error',
-    lineCounter,
-  });
-  const lineAt = range => range && lineCounter.linePos(range[0]).line;
-  const lineOf = name => lineAt(document.get(name, true)?.range);
-
-  let data;
-  try {
-    if (document.errors.length > 0) {
-      throw document.errors[0];
-    }
-    data = document.toJS() || {};
-  } catch (error) {
-    report.error(describeSyntaxError(error), lineAt(error.pos));
-    return {fields: {}, lineOf};
+  const {
+    document,
+    getLineNumber,
+    value: parsedValue,
+    error: syntaxError,
+  } = parseYaml(text);
+  const getFieldLine = name => getLineNumber(document.get(name, true)?.range);
+  if (syntaxError) {
+    report.error(
+      describeSyntaxError(syntaxError),
+      getLineNumber(syntaxError.pos),
+    );
+    return {fields: {}, getFieldLine};
   }
+  const data = parsedValue || {};
 
   const fields = {};
   for (const [name, struct] of Object.entries(schema)) {
@@ -62,11 +56,14 @@ export function parseFields(text, schema, report) {
       coerce: true,
     });
     if (failure) {
-      report.error(describeFailure(name, failure.failures()[0]), lineOf(name));
+      report.error(
+        describeFailure(name, failure.failures()[0]),
+        getFieldLine(name),
+      );
     }
     fields[name] = value;
   }
-  return {fields, lineOf};
+  return {fields, getFieldLine};
 }
 
 export function readFields(file, schema, report) {

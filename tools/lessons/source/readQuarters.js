@@ -57,7 +57,7 @@ function countWeeks(start, end, info, report) {
   if (weeks < 1 || weeks > MOST_WEEKS) {
     report.error(
       `"end_date" is ${spellDate(end)}, but a quarter ends 1 to ${MOST_WEEKS} weeks after its start, ${spellDate(start)}.`,
-      info.lineOf('end_date'),
+      info.getFieldLine('end_date'),
     );
     return undefined;
   }

@@ -1,42 +1,34 @@
 import {createHash} from 'node:crypto';
 import {statSync} from 'node:fs';
 import {validate} from 'superstruct';
-import {LineCounter, isMap, isSeq, parseDocument} from 'yaml';
+import {isMap, isSeq} from 'yaml';
 import {MAX_LIST_BYTES} from '../../../logic/videos/videoList.js';
+import {parseYaml} from '../../lessons/source/parseYaml.js';
 import {cleanText, readText} from '../../lessons/source/text.js';
 import {ENTRY_FIELDS} from './entryFields.js';
 
 const TOO_LARGE = 'This list is over 1 MB, which the app refuses.';
 const FIELD_NAMES = Object.keys(ENTRY_FIELDS);
 
-/** A list's entries as {node, data, lineAt}. There are none if the YAML is at fault. */
+/** Returns the entries of `text` as `{node, data, getLineNumber}`, or [] if it is not a YAML sequence. */
 function parseList(text, report) {
-  const lineCounter = new LineCounter();
-  // The failsafe schema keeps 5:12, 1844 and No as the text that was typed.
-  const document = parseDocument(text, {
-    schema: 'failsafe',
-    prettyErrors: false,
-    logLevel: 'error',
-    lineCounter,
-  });
-  const lineAt = range => range && lineCounter.linePos(range[0]).line;
-  try {
-    if (document.errors.length > 0) {
-      throw document.errors[0];
-    }
-    const list = document.toJS();
-    if (isSeq(document.contents)) {
-      const {items} = document.contents;
-      return items.map((node, index) => ({node, data: list[index], lineAt}));
-    }
-    if (list) {
-      report.error('This is not a list. Start each video with "- title:".');
-    }
-  } catch (error) {
+  const {document, getLineNumber, value, error} = parseYaml(text);
+  if (error) {
     report.error(
       `Broken YAML: ${error.message}. Start each video with "- ", line up its fields with spaces (no tabs), and put a title in double quotes.`,
-      lineAt(error.pos),
+      getLineNumber(error.pos),
     );
+    return [];
+  }
+  if (isSeq(document.contents)) {
+    return document.contents.items.map((node, index) => ({
+      node,
+      data: value[index],
+      getLineNumber,
+    }));
+  }
+  if (value) {
+    report.error('This is not a list. Start each video with "- title:".');
   }
   return [];
 }
@@ -92,7 +84,7 @@ function readEntries(entries, report) {
     const fail = (message, node) =>
       report.error(
         `Entry ${index + 1}: ${message}`,
-        entry.lineAt((node ?? entry.node).range),
+        entry.getLineNumber((node ?? entry.node).range),
       );
     const video = readEntry(entry, fail);
     if (numbers.has(video.id)) {
