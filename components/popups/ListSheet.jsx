@@ -17,7 +17,7 @@ import {Typeset} from '../text/Typeset.jsx';
 import {Overlay} from './Overlay.jsx';
 
 const SLIDE = {duration: 220, easing: Easing.out(Easing.cubic)};
-const MOST_OF_SCREEN = 0.8;
+export const MAX_HEIGHT_RATIO = 0.8;
 
 /** A titled bottom sheet, as tall as its list needs. Other props go to the list. */
 export function ListSheet({
@@ -75,7 +75,7 @@ export function ListSheet({
           accessibilityLabel={null}
           animatedIndex={index}
           animationConfigs={SLIDE}
-          maxDynamicContentSize={height * MOST_OF_SCREEN}
+          maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
           backgroundComponent={null}
           handleComponent={renderHeader}
           onClose={onClosed}

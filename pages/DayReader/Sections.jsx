@@ -1,10 +1,8 @@
 import {useContext} from 'react';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {IncrementalList} from '../../components/layout/IncrementalList.jsx';
 import {ScrollerContext} from '../../components/layout/ScrollPage.jsx';
-import {countVisibleSections} from '../../logic/visibleSections.js';
-import {COLUMN, SPACE} from '../../styles/metrics.js';
-import {TextSizeContext} from '../../styles/typography.js';
+import {countVisibleItems} from '../../logic/visibleItems.js';
+import {useTextViewport} from '../lesson/useTextViewport.js';
 import {Section} from './Section.jsx';
 
 /**
@@ -12,14 +10,14 @@ import {Section} from './Section.jsx';
  * With `hasPendingScroll` all are rendered together, because the scroll target needs their heights.
  */
 export function Sections({day, sections, hasPendingScroll, onSectionLayout}) {
-  const frame = useSafeAreaFrame();
-  const scroller = useContext(ScrollerContext);
-  const visibleCount = countVisibleSections(sections, {
-    width: Math.min(frame.width, COLUMN.maxWidth) - 2 * SPACE.xl,
-    // scroller.viewport is 0 until the first layout.
-    height: scroller.viewport || frame.height,
-    fontSize: useContext(TextSizeContext),
-  });
+  const viewport = useTextViewport();
+  // scroller.viewport is 0 until the first layout.
+  const height = useContext(ScrollerContext).viewport || viewport.height;
+  const visibleCount = countVisibleItems(
+    sections,
+    {...viewport, height},
+    blocks => blocks[0],
+  );
 
   return (
     <IncrementalList

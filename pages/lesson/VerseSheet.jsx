@@ -1,15 +1,20 @@
-import {createContext, useCallback, useMemo, useState} from 'react';
+import {createContext, memo, useCallback, useMemo, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import {ListSheet} from '../../components/popups/ListSheet.jsx';
+import {
+  ListSheet,
+  MAX_HEIGHT_RATIO,
+} from '../../components/popups/ListSheet.jsx';
 import {Typeset} from '../../components/text/Typeset.jsx';
 import {useEdition, usePhrases} from '../../data/hooks.js';
 import {verseRows} from '../../logic/verseRows.js';
+import {countVisibleItems} from '../../logic/visibleItems.js';
 import {SPACE} from '../../styles/metrics.js';
+import {useTextViewport} from './useTextViewport.js';
 
 /** A function that opens a reference of the week on screen, given its id. */
 export const OpenVersesContext = createContext(null);
 
-function VerseRow({row}) {
+const VerseRow = memo(({row}) => {
   const {t} = usePhrases();
   const edition = useEdition();
   if (!row.verse) {
@@ -31,20 +36,28 @@ function VerseRow({row}) {
       {` ${edition.verseText(row)}`}
     </Typeset>
   );
-}
+});
 
 const renderRow = ({item}) => <VerseRow row={item} />;
 
 function VerseSheet({reference, onClosed}) {
   const rows = useMemo(() => verseRows(reference), [reference]);
+  const edition = useEdition();
+  const viewport = useTextViewport();
+  const visibleCount = countVisibleItems(
+    rows,
+    {...viewport, height: viewport.height * MAX_HEIGHT_RATIO},
+    row => ({text: row.verse ? edition.verseText(row) : ''}),
+  );
   return (
     <ListSheet
       testID="verseSheet"
       title={reference.label}
-      subtitle={useEdition().bible.name}
+      subtitle={edition.bible.name}
       closeLabel={usePhrases().t('common.close')}
       onClosed={onClosed}
       data={rows}
+      initialNumToRender={visibleCount}
       renderItem={renderRow}
     />
   );

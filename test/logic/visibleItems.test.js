@@ -1,7 +1,10 @@
 import fc from 'fast-check';
-import {countVisibleSections} from '../../logic/visibleSections.js';
+import {countVisibleItems} from '../../logic/visibleItems.js';
 
 const PHONE_VIEWPORT = {width: 350, height: 700, fontSize: 17};
+
+const countVisibleSections = (sections, viewport) =>
+  countVisibleItems(sections, viewport, blocks => blocks[0]);
 
 const createSections = (lengths, type = 'paragraph') =>
   lengths.map(length => [{type, text: 'x'.repeat(length)}]);
