@@ -86,7 +86,6 @@ export function ListSheet({
           <BottomSheetFlatList
             testID={`${testID}.list`}
             tabIndex={0}
-            initialNumToRender={8}
             maxToRenderPerBatch={3}
             windowSize={5}
             contentContainerStyle={{
